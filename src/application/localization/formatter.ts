@@ -1,0 +1,20 @@
+import type { Language } from '@/domain/language';
+
+import { createI18n, type Translate } from './create-i18n';
+import { createDateFormatter } from './date-formatter';
+import { createDurationFormatter } from './duration-formatter';
+import { createNumberFormatter } from './number-formatter';
+
+/** Strings, numbers, durations and dates in one language, which need not be the app's. */
+export function createFormatter(language: Language) {
+  const t: Translate = createI18n(language).t;
+  return {
+    language,
+    t,
+    ...createNumberFormatter(language, t),
+    ...createDurationFormatter(t),
+    ...createDateFormatter(language, t),
+  };
+}
+
+export type Formatter = ReturnType<typeof createFormatter>;
