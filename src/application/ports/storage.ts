@@ -1,0 +1,87 @@
+import type { Calibration } from '@/domain/calibration/calibration';
+import type { ExposurePeriod } from '@/domain/exposure/dose';
+import type { ResultStatus } from '@/domain/exposure/verdict';
+import type { Sample, TimelinePoint } from '@/domain/session/sample';
+import type { OpenSession, Session } from '@/domain/session/session';
+import type { EventType, SessionEvent } from '@/domain/session/session-event';
+import type { Settings } from '@/domain/settings';
+
+export type Page = { offset: number; limit: number };
+
+export type SessionFilter = {
+  /** Matches name, site, client, machine and room, ignoring case and accents. */
+  search?: string;
+  status?: ResultStatus;
+};
+
+/** Written in one transaction. The session and events replace stored rows with the same id. */
+export type SessionChanges = {
+  sessionId: string;
+  session?: OpenSession | Session;
+  samples?: readonly Sample[];
+  events?: readonly SessionEvent[];
+};
+
+export type SessionRepository = {
+  saveChanges: (changes: SessionChanges) => Promise<void>;
+  /** Removes the session with its samples and events in one transaction. */
+  deleteSession: (sessionId: string) => Promise<void>;
+  /** Null unless the session exists and is completed. */
+  findSession: (sessionId: string) => Promise<Session | null>;
+  /** Completed sessions, newest first. */
+  listSessions: (filter: SessionFilter, page: Page) => Promise<Session[]>;
+  listOpenSessions: () => Promise<OpenSession[]>;
+  /** Distinct values from the latest sessions, most recently used first. */
+  listRecentValues: (field: 'site' | 'client', limit: number) => Promise<string[]>;
+};
+
+export type SampleRepository = {
+  /** In order of `t`. */
+  listSamples: (sessionId: string, page?: Page) => Promise<Sample[]>;
+  /** The samples reduced to at most `maxPointCount` points. */
+  getTimeline: (
+    session: Pick<Session, 'id' | 'durationSec'>,
+    maxPointCount: number,
+  ) => Promise<TimelinePoint[]>;
+  /** Total time at each distinct LAeq, from which any standard's dose follows. */
+  getLevelHistogram: (sessionId: string) => Promise<ExposurePeriod[]>;
+};
+
+export type EventRepository = {
+  /** In order of `startT`. */
+  listEvents: (
+    sessionId: string,
+    types: readonly EventType[],
+    page?: Page,
+  ) => Promise<SessionEvent[]>;
+  countEvents: (sessionId: string) => Promise<Partial<Record<EventType, number>>>;
+  deleteEvents: (sessionId: string, types: readonly EventType[]) => Promise<void>;
+};
+
+export type SettingsRepository = {
+  loadSettings: () => Promise<Settings>;
+  saveSettings: (changes: Partial<Settings>) => Promise<void>;
+};
+
+export type CalibrationRepository = {
+  findActiveCalibration: () => Promise<Calibration | null>;
+  /** Deactivates the current calibration, which stays stored. Null leaves none active. */
+  setActiveCalibration: (calibration: Calibration | null) => Promise<void>;
+};
+
+export type Storage = {
+  sessions: SessionRepository;
+  samples: SampleRepository;
+  events: EventRepository;
+  settings: SettingsRepository;
+  calibrations: CalibrationRepository;
+  deleteAllData: () => Promise<void>;
+  close: () => Promise<void>;
+};
+
+export type StorageProvider = {
+  /** Opens and migrates the database. Rejects with a StorageError and leaves the file unchanged. */
+  openStorage: () => Promise<Storage>;
+  /** An empty database that needs no disk space and is discarded when it is closed. */
+  openMemoryStorage: () => Promise<Storage>;
+};
