@@ -55,7 +55,6 @@ export type EventRepository = {
     page?: Page,
   ) => Promise<SessionEvent[]>;
   countEvents: (sessionId: string) => Promise<Partial<Record<EventType, number>>>;
-  deleteEvents: (sessionId: string, types: readonly EventType[]) => Promise<void>;
 };
 
 export type SettingsRepository = {

@@ -9,15 +9,6 @@ export const EVENT_TYPES = [
 ] as const;
 export type EventType = (typeof EVENT_TYPES)[number];
 
-/** The types that the event detector derives from samples; the others come from the user. */
-export const DETECTED_EVENT_TYPES = [
-  'breachStart',
-  'breachEnd',
-  'sustained',
-  'peak',
-  'overload',
-] as const satisfies EventType[];
-
 /** `breachStart` describes the whole breach, so a list shows it and omits `breachEnd`. */
 export const LISTED_EVENT_TYPES = EVENT_TYPES.filter((type) => type !== 'breachEnd');
 

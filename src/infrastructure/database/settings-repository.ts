@@ -1,0 +1,27 @@
+import type { SettingsRepository } from '@/application/ports/storage';
+import { settingsSchema } from '@/domain/settings';
+
+import type { Database } from './database';
+import { upsertRows } from './sql-helpers';
+
+export function createSettingsRepository(database: Database): SettingsRepository {
+  return {
+    loadSettings: () =>
+      database.runTask(async (connection) => {
+        const rows = await connection.query<{ name: string; value: string }>(
+          'SELECT name, value FROM settings',
+        );
+        return settingsSchema.parse(
+          Object.fromEntries(rows.map((row) => [row.name, JSON.parse(row.value)])),
+        );
+      }),
+
+    saveSettings(changes) {
+      const rows = Object.entries(changes).map(([name, value]) => ({
+        name,
+        value: JSON.stringify(value),
+      }));
+      return database.runTransaction((connection) => upsertRows(connection, 'settings', rows));
+    },
+  };
+}
