@@ -1,0 +1,22 @@
+import type { Services } from '@/application/ports/services';
+import { createStorageProvider } from '@/infrastructure/database/storage-provider';
+
+import { createFakeClock } from './fake-clock';
+import { createFakeDevice } from './fake-device';
+import { createFaultySqlDriver } from './faulty-sql-driver';
+import { createNodeSqlDriver } from './node-sql-driver';
+import { createScriptedLevelSource } from './scripted-level-source';
+
+export type NodeServices = ReturnType<typeof createNodeServices>;
+
+/** Services for tests and scripts: real SQLite in `directory` (or in memory), a fake device. */
+export function createNodeServices(directory?: string) {
+  const sqlDriver = createFaultySqlDriver(createNodeSqlDriver(directory));
+  const services = {
+    clock: createFakeClock(),
+    device: createFakeDevice(),
+    levelSource: createScriptedLevelSource(),
+    storageProvider: createStorageProvider(sqlDriver),
+  } satisfies Services;
+  return { ...services, sqlDriver };
+}

@@ -1,0 +1,83 @@
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+
+import { loadCalibrationService } from './calibration-service';
+import { createDataVersion } from './data-version';
+import { createNotices } from './notices';
+import type { Services } from './ports/services';
+import type { Storage } from './ports/storage';
+import { createSessionHeader } from './recording/create-session-header';
+import { createLevelMonitor } from './recording/level-monitor';
+import { createMicrophone } from './recording/microphone';
+import { createRecorder } from './recording/recorder';
+import { recoverSessions } from './sessions/recover-sessions';
+import { createSessionLibrary } from './sessions/session-library';
+import { createSessionWriter } from './sessions/session-writer';
+import { createUnsavedSessions } from './sessions/unsaved-sessions';
+import { loadSettingsService } from './settings-service';
+
+export type Application = Awaited<ReturnType<typeof createApplication>>;
+
+async function createApplication(services: Services, storage: Storage) {
+  const settings = await loadSettingsService(storage.settings);
+  const calibration = await loadCalibrationService(storage.calibrations, settings, services);
+  const dataVersion = createDataVersion();
+  const notices = createNotices();
+  const writer = createSessionWriter(storage.sessions);
+  const unsavedSessions = createUnsavedSessions(storage, services.storageProvider, writer);
+  const library = createSessionLibrary({ storage, writer, unsavedSessions, dataVersion });
+  const microphone = createMicrophone(services);
+  const recorder = createRecorder({
+    services,
+    microphone,
+    writer,
+    library,
+    notices,
+    createHeader: (setup) =>
+      createSessionHeader(
+        setup,
+        settings.store.getState(),
+        calibration.store.getState().calibration,
+        services,
+      ),
+  });
+  const levelMonitor = createLevelMonitor(microphone, recorder);
+
+  await recoverSessions({ storage, library, device: services.device, notices });
+
+  /** Returns the app to its first launch. A recording in progress is stopped and deleted too. */
+  async function deleteAllData(): Promise<void> {
+    await recorder.stop();
+    await storage.deleteAllData();
+    await writer.dropChanges();
+    notices.store.setState({ notices: [] });
+    calibration.store.setState({ calibration: null });
+    settings.store.setState(DEFAULT_SETTINGS);
+    dataVersion.increment();
+  }
+
+  return {
+    services,
+    storage,
+    settings,
+    calibration,
+    dataVersion,
+    notices,
+    writer,
+    unsavedSessions,
+    library,
+    recorder,
+    levelMonitor,
+    deleteAllData,
+  };
+}
+
+/** Opens the database and recovers interrupted sessions. Rejects with a StorageError. */
+export async function openApplication(services: Services): Promise<Application> {
+  const storage = await services.storageProvider.openStorage();
+  try {
+    return await createApplication(services, storage);
+  } catch (error) {
+    await storage.close();
+    throw error;
+  }
+}

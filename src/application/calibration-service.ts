@@ -1,0 +1,50 @@
+import { createStore } from 'zustand/vanilla';
+
+import {
+  type Calibration,
+  type CalibrationInput,
+  OFFSET_RANGE_DB,
+} from '@/domain/calibration/calibration';
+import { isInRange } from '@/domain/input/decimal';
+
+import type { Services } from './ports/services';
+import type { CalibrationRepository } from './ports/storage';
+import type { SettingsService } from './settings-service';
+
+export async function loadCalibrationService(
+  repository: CalibrationRepository,
+  settings: SettingsService,
+  { clock, device }: Services,
+) {
+  const storedCalibration = await repository.findActiveCalibration();
+  const store = createStore<{ calibration: Calibration | null }>(() => ({
+    calibration: storedCalibration,
+  }));
+
+  async function activateCalibration(calibration: Calibration | null): Promise<void> {
+    await repository.setActiveCalibration(calibration);
+    store.setState({ calibration });
+  }
+
+  async function saveCalibration(input: CalibrationInput): Promise<void> {
+    if (!isInRange(input.offsetDb, OFFSET_RANGE_DB)) {
+      const { min, max } = OFFSET_RANGE_DB;
+      throw new RangeError(`offsetDb must be within [${min}, ${max}], received ${input.offsetDb}`);
+    }
+    const createdAt = new Date(clock.getEpochMs()).toISOString();
+    await activateCalibration({ ...input, id: device.generateUuid(), createdAt });
+  }
+
+  /** An offset is only valid for the device reference that it was measured with. */
+  async function changeDeviceReference(deviceReferenceDb: number): Promise<void> {
+    await activateCalibration(null);
+    await settings.updateSettings({ deviceReferenceDb });
+  }
+
+  return {
+    store,
+    saveCalibration,
+    resetCalibration: () => activateCalibration(null),
+    changeDeviceReference,
+  };
+}

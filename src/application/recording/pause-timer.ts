@@ -1,0 +1,17 @@
+import type { Clock } from '@/application/ports/device';
+
+/**
+ * Returns a function that gives the whole seconds since this call. The monotonic clock stops while
+ * Android is suspended and the wall clock can be set back, so the larger difference counts.
+ */
+export function startPauseTimer(clock: Clock): () => number {
+  const startEpochMs = clock.getEpochMs();
+  const startMonotonicMs = clock.getMonotonicMs();
+  return () => {
+    const elapsedMs = Math.max(
+      clock.getEpochMs() - startEpochMs,
+      clock.getMonotonicMs() - startMonotonicMs,
+    );
+    return Math.round(elapsedMs / 1000);
+  };
+}

@@ -1,0 +1,88 @@
+import type { DataVersion } from '@/application/data-version';
+import type { Page, SessionChanges, SessionFilter, Storage } from '@/application/ports/storage';
+import type { Session, SessionMetadata } from '@/domain/session/session';
+import type { EventType, SessionEvent } from '@/domain/session/session-event';
+import { applySessionMetadata } from '@/domain/session/session-lifecycle';
+
+import type { SessionWriter } from './session-writer';
+import type { UnsavedSessions } from './unsaved-sessions';
+
+type LibraryDependencies = {
+  storage: Storage;
+  writer: SessionWriter;
+  unsavedSessions: UnsavedSessions;
+  dataVersion: DataVersion;
+};
+
+export type SessionLibrary = ReturnType<typeof createSessionLibrary>;
+
+/** Reads and changes completed sessions, whether they are on disk or still waiting in memory. */
+export function createSessionLibrary({
+  storage,
+  writer,
+  unsavedSessions,
+  dataVersion,
+}: LibraryDependencies) {
+  const getMemoryStorages = () => unsavedSessions.store.getState().storages;
+  const getStorage = (sessionId: string) => getMemoryStorages().get(sessionId) ?? storage;
+
+  /** Unsaved sessions precede the first page and do not count towards its limit. */
+  async function listSessions(filter: SessionFilter, page: Page): Promise<Session[]> {
+    const memoryStorages = page.offset === 0 ? [...getMemoryStorages().values()].reverse() : [];
+    const sessionLists = await Promise.all(
+      [...memoryStorages, storage].map(({ sessions }) => sessions.listSessions(filter, page)),
+    );
+    return sessionLists.flat();
+  }
+
+  /** Never rejects for a failed write: the session then stays in memory until writes succeed. */
+  async function addSession(session: Session, events: readonly SessionEvent[]): Promise<void> {
+    writer.enqueue({ sessionId: session.id, session, events });
+    const isSaved = await writer.flush();
+    if (!isSaved) await unsavedSessions.addSession(session);
+    dataVersion.increment();
+  }
+
+  async function saveChanges(changes: SessionChanges): Promise<void> {
+    const memoryStorage = getMemoryStorages().get(changes.sessionId);
+    const save = (memoryStorage ?? storage).sessions.saveChanges(changes);
+    if (memoryStorage) writer.enqueue(changes);
+    await save;
+    dataVersion.increment();
+  }
+
+  async function deleteSession(sessionId: string): Promise<void> {
+    await storage.sessions.deleteSession(sessionId);
+    await writer.dropChanges(sessionId);
+    unsavedSessions.removeSession(sessionId);
+    dataVersion.increment();
+  }
+
+  /** If the row cannot be deleted now, crash recovery deletes it at the next launch. */
+  async function discardEmptySession(sessionId: string): Promise<void> {
+    await writer.dropChanges(sessionId);
+    await storage.sessions.deleteSession(sessionId).catch(() => undefined);
+  }
+
+  return {
+    listSessions,
+    listRecentValues: storage.sessions.listRecentValues,
+    findSession: (sessionId: string) => getStorage(sessionId).sessions.findSession(sessionId),
+    listSamples: (sessionId: string, page?: Page) =>
+      getStorage(sessionId).samples.listSamples(sessionId, page),
+    getTimeline: (session: Session, maxPointCount: number) =>
+      getStorage(session.id).samples.getTimeline(session, maxPointCount),
+    getLevelHistogram: (sessionId: string) =>
+      getStorage(sessionId).samples.getLevelHistogram(sessionId),
+    listEvents: (sessionId: string, types: readonly EventType[], page?: Page) =>
+      getStorage(sessionId).events.listEvents(sessionId, types, page),
+    countEvents: (sessionId: string) => getStorage(sessionId).events.countEvents(sessionId),
+    addSession,
+    updateMetadata: (session: Session, metadata: SessionMetadata) =>
+      saveChanges({ sessionId: session.id, session: applySessionMetadata(session, metadata) }),
+    updateMarkNote: (mark: SessionEvent, note: string | null) =>
+      saveChanges({ sessionId: mark.sessionId, events: [{ ...mark, note }] }),
+    deleteSession,
+    discardEmptySession,
+  };
+}

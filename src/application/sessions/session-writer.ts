@@ -1,0 +1,79 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { SessionChanges, SessionRepository } from '@/application/ports/storage';
+import { getStorageFailure, type StorageFailure } from '@/application/ports/storage-error';
+
+/** Bounds the cost of a retry, however long writes have been failing. */
+const MAX_CHANGES_PER_TRANSACTION = 200;
+
+/** Combines one session's changes. Later versions of the session or of an event take effect. */
+function mergeChanges(sessionId: string, changesList: readonly SessionChanges[]): SessionChanges {
+  return {
+    sessionId,
+    session: changesList.flatMap((changes) => changes.session ?? []).at(-1),
+    samples: changesList.flatMap((changes) => changes.samples ?? []),
+    events: changesList.flatMap((changes) => changes.events ?? []),
+  };
+}
+
+export type SessionWriter = ReturnType<typeof createSessionWriter>;
+
+/** Writes changes in order. After a failure they stay queued, and the next change retries them. */
+export function createSessionWriter(repository: SessionRepository) {
+  const store = createStore<{ failure: StorageFailure | null }>(() => ({ failure: null }));
+  let queue: SessionChanges[] = [];
+  let activeFlush: Promise<boolean> | null = null;
+
+  function getNextBatch(sessionId: string): SessionChanges[] {
+    const candidates = queue.slice(0, MAX_CHANGES_PER_TRANSACTION);
+    return candidates.filter((changes) => changes.sessionId === sessionId);
+  }
+
+  async function writeQueue(): Promise<StorageFailure | null> {
+    try {
+      for (let first = queue[0]; first !== undefined; first = queue[0]) {
+        const batch = getNextBatch(first.sessionId);
+        await repository.saveChanges(mergeChanges(first.sessionId, batch));
+        const written = new Set(batch);
+        queue = queue.filter((changes) => !written.has(changes));
+      }
+      return null;
+    } catch (error) {
+      return getStorageFailure(error);
+    }
+  }
+
+  /** Resolves to true when the queue is empty, and to false when a write failed. */
+  function flush(): Promise<boolean> {
+    activeFlush ??= writeQueue().then((failure) => {
+      activeFlush = null;
+      // A change can arrive between the end of `writeQueue` and this callback.
+      if (failure === null && queue.length > 0) return flush();
+      if (failure !== store.getState().failure) store.setState({ failure });
+      return failure === null;
+    });
+    return activeFlush;
+  }
+
+  function enqueue(changes: SessionChanges): void {
+    queue.push(changes);
+    void flush();
+  }
+
+  /** Drops the queued changes of `sessionId`, or of every session. */
+  async function dropChanges(sessionId?: string): Promise<void> {
+    queue =
+      sessionId === undefined ? [] : queue.filter((changes) => changes.sessionId !== sessionId);
+    await activeFlush;
+    await flush();
+  }
+
+  function getQueuedChanges(sessionId: string): SessionChanges {
+    return mergeChanges(
+      sessionId,
+      queue.filter((changes) => changes.sessionId === sessionId),
+    );
+  }
+
+  return { store, enqueue, flush, dropChanges, getQueuedChanges };
+}
