@@ -1,0 +1,108 @@
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { AppPressable, type PressHandler } from './app-pressable';
+import { AppText, getForegroundColor, type ForegroundColor } from './app-text';
+import { Icon, type IconName } from './icon';
+import { colors, radii, sizes, spacing, tones } from './tokens';
+
+type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text';
+
+/** A labelled action that a component renders as a button. */
+export type ButtonAction = { label: string; onPress: PressHandler; icon?: IconName };
+
+type ButtonProps = ButtonAction & {
+  variant?: ButtonVariant;
+  /** `top` suits three buttons in a row. */
+  iconPosition?: 'start' | 'top';
+  isBusy?: boolean;
+  isDisabled?: boolean;
+  isRepeatable?: boolean;
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+const LABEL_COLORS: Record<ButtonVariant, ForegroundColor> = {
+  primary: 'onPrimary',
+  secondary: 'secondary',
+  danger: 'overLimit',
+  text: 'primary',
+};
+
+export function Button({
+  label,
+  onPress,
+  icon,
+  variant = 'primary',
+  iconPosition = 'start',
+  isBusy = false,
+  isDisabled = false,
+  isRepeatable,
+  accessibilityLabel = label,
+  style,
+}: ButtonProps) {
+  const color = isDisabled ? 'disabled' : LABEL_COLORS[variant];
+  const isText = variant === 'text';
+
+  return (
+    <AppPressable
+      accessibilityLabel={accessibilityLabel}
+      aria-busy={isBusy}
+      isDisabled={isDisabled || isBusy}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
+      style={[
+        styles.button,
+        styles[variant],
+        iconPosition === 'top' && styles.iconOnTop,
+        isDisabled && !isText && styles.disabled,
+        style,
+      ]}
+    >
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={getForegroundColor(color)} />
+      ) : (
+        icon && <Icon name={icon} color={color} size={20} />
+      )}
+      <AppText
+        variant={isText ? 'label' : 'bodyStrong'}
+        color={color}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+    borderWidth: sizes.controlBorder,
+  },
+  iconOnTop: {
+    flexDirection: 'column',
+    gap: 0,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
+  primary: { backgroundColor: tones.primary.foreground, borderColor: tones.primary.foreground },
+  secondary: { backgroundColor: colors.surfaceSelected, borderColor: colors.controlBorder },
+  danger: { backgroundColor: tones.overLimit.tint, borderColor: tones.overLimit.foreground },
+  text: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: 0,
+    borderWidth: 0,
+  },
+  disabled: { backgroundColor: colors.surfaceDisabled, borderColor: colors.hairline },
+  label: { flexShrink: 1, maxWidth: '100%' },
+});

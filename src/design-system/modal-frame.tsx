@@ -1,0 +1,58 @@
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { BackHandler, KeyboardAvoidingView, Platform, Pressable, StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { DOUBLE_TAP_INTERVAL_MS } from './app-pressable';
+import { colors, durationsMs } from './tokens';
+
+// Reanimated skips the animation under Reduce Motion.
+const fadeIn = FadeIn.duration(durationsMs.fast);
+
+type ModalFrameProps = {
+  children: ReactNode;
+  /** Called by Android's back button and VoiceOver's escape gesture. */
+  onDismiss: () => void;
+  onScrimPress: () => void;
+};
+
+/** The scrim and dismissal behaviour shared by dialogs and sheets. */
+export function ModalFrame({ children, onDismiss, onScrimPress }: ModalFrameProps) {
+  const isScrimEnabled = useRef(false);
+  const dismiss = useEffectEvent(onDismiss);
+
+  // The second tap of a double tap on the opening control lands on the scrim.
+  useEffect(() => {
+    const timeout = setTimeout(() => {
+      isScrimEnabled.current = true;
+    }, DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      dismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Animated.View entering={fadeIn} onAccessibilityEscape={onDismiss} style={styles.scrim}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => isScrimEnabled.current && onScrimPress()}
+        style={StyleSheet.absoluteFill}
+      />
+      <KeyboardAvoidingView behavior="padding" style={styles.content}>
+        {children}
+      </KeyboardAvoidingView>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  content: { flex: 1, pointerEvents: 'box-none' },
+});

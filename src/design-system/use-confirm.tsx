@@ -1,0 +1,42 @@
+import { useCallback, useEffect, useId, useRef } from 'react';
+import { Keyboard } from 'react-native';
+
+import { DialogPanel, type DialogOptions } from './dialog';
+import { useOverlayHost } from './overlay-context';
+
+/**
+ * Returns a function that asks a question in a dialog and resolves to true on confirmation. It
+ * resolves to false on Cancel, on Back, when a newer question replaces it, or on unmount.
+ */
+export function useConfirm(): (options: DialogOptions) => Promise<boolean> {
+  const id = useId();
+  const { setLayer, removeLayer } = useOverlayHost();
+  const cancelPending = useRef<(() => void) | null>(null);
+
+  useEffect(() => () => cancelPending.current?.(), []);
+
+  return useCallback(
+    (options) =>
+      new Promise((resolve) => {
+        function settleQuestion(isConfirmed: boolean) {
+          cancelPending.current = null;
+          removeLayer(id);
+          resolve(isConfirmed);
+        }
+
+        cancelPending.current?.();
+        cancelPending.current = () => settleQuestion(false);
+        Keyboard.dismiss();
+        setLayer(
+          id,
+          <DialogPanel
+            key={options.title}
+            {...options}
+            onConfirm={() => settleQuestion(true)}
+            onCancel={() => settleQuestion(false)}
+          />,
+        );
+      }),
+    [id, setLayer, removeLayer],
+  );
+}

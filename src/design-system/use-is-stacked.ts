@@ -1,0 +1,16 @@
+import { useWindowDimensions } from 'react-native';
+
+const MIN_ROW_WIDTH = 360;
+// Android reports 130% as the float 1.2999999523.
+const STACKED_FONT_SCALE = 1.29;
+
+/** True from 130% text. */
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+}
+
+/** True where side-by-side content must become a column: below 360 dp or from 130% text. */
+export function useIsStacked(): boolean {
+  const { width } = useWindowDimensions();
+  return useIsLargeText() || width < MIN_ROW_WIDTH;
+}
