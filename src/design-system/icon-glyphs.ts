@@ -13,10 +13,8 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Circle from 'lucide-react-native/icons/circle';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
@@ -52,7 +50,6 @@ import Share from 'lucide-react-native/icons/share';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import Table from 'lucide-react-native/icons/table';
 import Target from 'lucide-react-native/icons/target';
 import Timer from 'lucide-react-native/icons/timer';
@@ -76,8 +73,6 @@ export const iconGlyphs = {
   calibration: SlidersHorizontal,
   chart: ChartLine,
   check: Check,
-  checkboxChecked: SquareCheck,
-  checkboxUnchecked: Square,
   chevronDown: ChevronDown,
   chevronRight: ChevronRight,
   clock: Clock,
@@ -111,8 +106,6 @@ export const iconGlyphs = {
   play: Play,
   privacy: Lock,
   protector: Headphones,
-  radioChecked: CircleDot,
-  radioUnchecked: Circle,
   remove: Minus,
   reset: RotateCcw,
   restore: ArchiveRestore,

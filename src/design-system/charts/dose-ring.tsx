@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { CircularProgress } from 'react-native-circular-progress';
+
+import { AppText } from '../app-text';
+import { colors, tones, type Tone } from '../tokens';
+
+const SIZE = 76;
+const STROKE_WIDTH = 6;
+/** The longest value that fits the ring at the larger text size, as in "99.9%". */
+const MAX_LARGE_VALUE_LENGTH = 5;
+
+type DoseRingProps = {
+  /** Above 100 the ring stays full and takes the over-limit tone. */
+  percent: number;
+  /** The formatted percentage. */
+  value: string;
+  label: string;
+  tone?: Tone;
+};
+
+export function DoseRing({ percent, value, label, tone = 'primary' }: DoseRingProps) {
+  return (
+    <View accessible aria-label={`${label} ${value}`}>
+      <CircularProgress
+        size={SIZE}
+        width={STROKE_WIDTH}
+        rotation={0}
+        fill={percent}
+        tintColor={tones[percent > 100 ? 'overLimit' : tone].foreground}
+        backgroundColor={colors.hairline}
+      />
+      <View style={styles.texts}>
+        <AppText
+          variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'captionStrong' : 'bodyStrong'}
+          isTabular
+          allowFontScaling={false}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {value}
+        </AppText>
+        <AppText
+          variant="small"
+          color="tertiary"
+          allowFontScaling={false}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {label}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: {
+    position: 'absolute',
+    width: SIZE,
+    height: SIZE,
+    padding: STROKE_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

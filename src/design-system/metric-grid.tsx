@@ -1,0 +1,32 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from './tokens';
+
+type MetricGridProps = {
+  children: ReactNode;
+  /** Aligns cells across lines or list rows. Without it, the cells share one line while they fit. */
+  columnCount?: number;
+};
+
+/** A cell that needs more width, for a long label or large text, moves the next to a new line. */
+export function MetricGrid({ children, columnCount }: MetricGridProps) {
+  const cellStyle = columnCount
+    ? ({ minWidth: `${Math.floor(100 / columnCount)}%` } as const)
+    : styles.flexibleCell;
+
+  return (
+    <View style={styles.grid}>
+      {Children.map(
+        children,
+        (child) => child && <View style={[styles.cell, cellStyle]}>{child}</View>,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginRight: -spacing.sm },
+  cell: { maxWidth: '100%', paddingRight: spacing.sm },
+  flexibleCell: { flexGrow: 1 },
+});
