@@ -20,7 +20,7 @@ export type Segment = ScriptedLevel & { durationSec: number };
 /** Band levels of typical ventilation noise, relative to its A-weighted level. */
 const VENTILATION_SPECTRUM_DB = [10, 6, 2, -2, -6, -10, -15, -21];
 
-function createReading(level: ScriptedLevel, hasOctaveBands: boolean): Reading {
+export function createScriptedReading(level: ScriptedLevel, hasOctaveBands: boolean): Reading {
   const { levelDb, lceqDb = levelDb, lcPeakDb = lceqDb, isOverloaded = false } = level;
   const toDbfs = (levelDbSpl: number) => levelDbSpl - DEFAULT_DEVICE_REFERENCE_DB;
   const getBandLevelsDb = () =>
@@ -53,7 +53,7 @@ export function createScriptedLevelSource() {
   };
 
   function emitLevel(level: ScriptedLevel): void {
-    options?.onReading(createReading(level, options.hasOctaveBands));
+    options?.onReading(createScriptedReading(level, options.hasOctaveBands));
   }
 
   function emitSegment(segment: Segment): void {

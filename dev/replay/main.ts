@@ -1,0 +1,24 @@
+import { calculateRoomRating } from '@/domain/room-rating/room-rating';
+import type { Session } from '@/domain/session/session';
+import { EVENT_TYPES } from '@/domain/session/session-event';
+
+import { replayFile } from './replay-file';
+import { parseReplayOptions } from './replay-options';
+
+function getRoomRatings({ octaveBandLevelsDb }: Session) {
+  if (octaveBandLevelsDb === null) return {};
+  const nc = calculateRoomRating('NC', octaveBandLevelsDb);
+  const nr = calculateRoomRating('NR', octaveBandLevelsDb);
+  return { ncRating: nc.value, nrRating: nr.value, roomRatings: [nc, nr] };
+}
+
+async function runReplay(args: string[]): Promise<void> {
+  const { application, session } = await replayFile(parseReplayOptions(args));
+  const events = await application.library.listEvents(session.id, EVENT_TYPES);
+  console.log(JSON.stringify({ session: { ...session, ...getRoomRatings(session) }, events }));
+}
+
+runReplay(process.argv.slice(2)).catch((error: Error) => {
+  console.error(`replay: ${error.message.replace(/\s+/g, ' ')}`);
+  process.exitCode = 1;
+});
