@@ -3,7 +3,16 @@ import { WaveFile } from 'wavefile';
 /** WAVE_FORMAT_IEEE_FLOAT as the subformat of a WAVE_FORMAT_EXTENSIBLE file. */
 const FLOAT_SUBFORMAT = 3;
 
+type WavData = { chunkSize: number; samples: Uint8Array };
 type WavFormat = { numChannels: number; sampleRate: number; subformat: number[] };
+
+function parseWav(bytes: Uint8Array): WaveFile {
+  try {
+    return new WaveFile(bytes);
+  } catch (error) {
+    throw new Error(`the input is not a readable WAV file (${String(error)})`, { cause: error });
+  }
+}
 
 /** Interleaved samples in [-1, 1]. */
 function decodeSamples(wav: WaveFile, format: WavFormat): Float32Array {
@@ -17,8 +26,16 @@ function decodeSamples(wav: WaveFile, format: WavFormat): Float32Array {
 
 /** Of several channels it returns the loudest, because mixing them down can lower the level. */
 export function readWav(bytes: Uint8Array): { sampleRateHz: number; samples: Float32Array } {
-  const wav = new WaveFile(bytes);
-  const format = wav.fmt as WavFormat;
+  const wav = parseWav(bytes);
+  const { chunkSize, samples: sampleBytes } = wav.data as WavData;
+  if (sampleBytes.length < chunkSize) {
+    throw new Error(
+      `the WAV file is truncated: expected ${chunkSize} data bytes, found ${sampleBytes.length}`,
+    );
+  }
+
+  // `toBitDepth` resets the original object.
+  const format = { ...(wav.fmt as WavFormat) };
   const interleaved = decodeSamples(wav, format);
   const channels = Array.from({ length: format.numChannels }, (_, channelIndex) => {
     const samples = interleaved.filter(

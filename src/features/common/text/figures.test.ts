@@ -1,0 +1,38 @@
+import { expect, test } from 'vitest';
+
+import { createFormatter } from '@/application/localization/formatter';
+
+import { getFigure } from './figures';
+
+const formatter = createFormatter('en');
+const RESULT = {
+  standardId: 'niosh',
+  doseThreshold: 'published',
+  shiftHours: 8,
+  durationSec: 60,
+  dosePct: 0.4167,
+  twaDb: 88,
+  leqDb: 88,
+  overloadSec: 0,
+};
+
+test.each([
+  ['twa', {}, '88.0'],
+  ['twa', { durationSec: 9, twaDb: null }, '—'],
+  ['twa', { twaDb: null }, 'Below 80'],
+  ['twa', { twaDb: 79.9 }, 'Below 80'],
+  ['twa', { twaDb: null, doseThreshold: 'actionLevel' }, 'Below 85'],
+  ['twa', { twaDb: 71.2, standardId: 'eu' }, '71.2'],
+  ['dose', {}, '0.42'],
+  ['shiftDose', {}, '200'],
+  ['allowedTime', {}, '4 h'],
+])('%s with %o reads %s', (id, overrides, expected) => {
+  expect(getFigure(id, { ...RESULT, ...overrides }, formatter).value).toBe(expected);
+});
+
+test.each([
+  ['leq', 'Leq, at least'],
+  ['allowedTime', 'Allowed time, at most'],
+])('after an overload, %s is labelled %s', (id, expected) => {
+  expect(getFigure(id, { ...RESULT, overloadSec: 1 }, formatter).label).toBe(expected);
+});
