@@ -25,7 +25,8 @@ export function getForegroundColor(color: ForegroundColor): string {
 
 /** Large type scales less, as in iOS Dynamic Type, so that one word or number still fits a line. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
-  reading: 1.1,
+  reading: 1,
+  readingCompact: 1,
   display: 1.2,
   title: 1.4,
   heading: 1.7,
@@ -44,7 +45,7 @@ export function AppText({
   variant = 'body',
   color = 'default',
   align,
-  isTabular = variant === 'reading' || variant === 'metric',
+  isTabular = variant === 'metric',
   style,
   ...textProps
 }: AppTextProps) {

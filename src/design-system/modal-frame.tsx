@@ -1,5 +1,12 @@
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import { BackHandler, KeyboardAvoidingView, Platform, Pressable, StyleSheet } from 'react-native';
+import {
+  BackHandler,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { DOUBLE_TAP_INTERVAL_MS } from './app-pressable';
@@ -38,7 +45,8 @@ export function ModalFrame({ children, onDismiss, onScrimPress }: ModalFrameProp
   }, []);
 
   return (
-    <Animated.View entering={fadeIn} onAccessibilityEscape={onDismiss} style={styles.scrim}>
+    <View onAccessibilityEscape={onDismiss} style={styles.frame}>
+      <Animated.View entering={fadeIn} style={[StyleSheet.absoluteFill, styles.scrim]} />
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -48,11 +56,12 @@ export function ModalFrame({ children, onDismiss, onScrimPress }: ModalFrameProp
       <KeyboardAvoidingView behavior="padding" style={styles.content}>
         {children}
       </KeyboardAvoidingView>
-    </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
+  frame: { flex: 1 },
+  scrim: { backgroundColor: colors.scrim },
   content: { flex: 1, pointerEvents: 'box-none' },
 });

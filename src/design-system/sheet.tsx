@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
 import { ModalFrame } from './modal-frame';
 import { OverlayPortal } from './overlay-portal';
-import { colors, radii, sizes, spacing } from './tokens';
+import { colors, durationsMs, radii, sizes, spacing } from './tokens';
 import { useAnnouncement } from './use-announcement';
+
+const slideIn = FadeInDown.duration(durationsMs.standard);
 
 export type SheetProps = { isVisible: boolean; title: string; onClose: () => void };
 
@@ -35,7 +38,13 @@ function SheetPanel({
   return (
     <ModalFrame onDismiss={onClose} onScrimPress={onClose}>
       <View style={[styles.viewport, { paddingTop: insets.top + spacing.xxl }]}>
-        <View role="dialog" aria-modal aria-label={title} style={styles.panel}>
+        <Animated.View
+          entering={slideIn}
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={styles.panel}
+        >
           <View style={styles.header}>
             <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
               {title}
@@ -55,7 +64,7 @@ function SheetPanel({
           >
             {children}
           </ScrollView>
-        </View>
+        </Animated.View>
       </View>
     </ModalFrame>
   );

@@ -80,6 +80,7 @@ export type FontWeight = '500' | '700' | '800';
 
 export const typography = {
   reading: { fontSize: 76, lineHeight: 84, letterSpacing: -2, fontWeight: '800' },
+  readingCompact: { fontSize: 56, lineHeight: 64, letterSpacing: -1.5, fontWeight: '800' },
   display: { fontSize: 34, lineHeight: 41, letterSpacing: -1, fontWeight: '800' },
   title: { fontSize: 26, lineHeight: 33, letterSpacing: -0.7, fontWeight: '800' },
   metric: { fontSize: 22, lineHeight: 28, letterSpacing: -0.4, fontWeight: '800' },

@@ -4,6 +4,11 @@ const MIN_ROW_WIDTH = 360;
 // Android reports 130% as the float 1.2999999523.
 const STACKED_FONT_SCALE = 1.29;
 
+/** True below 360 dp. */
+export function useIsNarrow(): boolean {
+  return useWindowDimensions().width < MIN_ROW_WIDTH;
+}
+
 /** True from 130% text. */
 export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
@@ -11,6 +16,6 @@ export function useIsLargeText(): boolean {
 
 /** True where side-by-side content must become a column: below 360 dp or from 130% text. */
 export function useIsStacked(): boolean {
-  const { width } = useWindowDimensions();
-  return useIsLargeText() || width < MIN_ROW_WIDTH;
+  const isNarrow = useIsNarrow();
+  return useIsLargeText() || isNarrow;
 }

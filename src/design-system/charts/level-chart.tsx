@@ -1,7 +1,5 @@
-import type { TimelinePoint } from '@/domain/session/sample';
-
 import { ChartFrame, type ChartFrameProps } from './chart-frame';
-import { layoutLevelChart, type LevelChartData } from './level-chart-geometry';
+import { layoutLevelChart, type LevelChartData, type TracePoint } from './level-chart-geometry';
 import { LevelCursor } from './level-cursor';
 import { LevelPlot } from './level-plot';
 
@@ -10,7 +8,7 @@ type LevelChartProps = LevelChartData &
     /** Labels the time axis; `t` is in measured seconds. */
     formatTime: (t: number) => string;
     /** Enables the drag cursor on the first series. */
-    formatReadout?: (point: TimelinePoint) => string;
+    formatReadout?: (point: TracePoint) => string;
   };
 
 export function LevelChart({

@@ -1,0 +1,155 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { CHART_LINE_HEIGHT } from './level-axis';
+import {
+  findNearestPoint,
+  layoutLevelChart,
+  type LevelChartData,
+  type TracePoint,
+} from './level-chart-geometry';
+import type { Threshold } from './threshold-layout';
+
+const SIZE = { width: 358, height: 168 };
+const ACTION: Threshold = { levelDb: 85, label: 'Action', tone: 'action' };
+const LIMIT: Threshold = { levelDb: 90, label: 'Limit', tone: 'overLimit' };
+
+function createPoints(levelsDb: number[]): TracePoint[] {
+  return levelsDb.map((maxDb, t) => ({ startT: t, endT: t + 1, maxDb }));
+}
+
+function layoutLevels(levelsDb: number[], data: Partial<LevelChartData> = {}, size = SIZE) {
+  return layoutLevelChart(
+    { series: [createPoints(levelsDb)], thresholds: [ACTION, LIMIT], ...data },
+    size,
+  );
+}
+
+const levelsArbitrary = fc.array(fc.double({ min: 20, max: 140, noNaN: true }), { minLength: 1 });
+
+describe('level axis', () => {
+  it.each([
+    { levelsDb: [35], expected: [100, 30] },
+    { levelsDb: [74, 97], expected: [100, 70] },
+    { levelsDb: [119], expected: [120, 80] },
+  ])('spans $expected for levels $levelsDb and both thresholds', ({ levelsDb, expected }) => {
+    const { levelTicks } = layoutLevels(levelsDb, {}, { width: 358, height: 300 });
+    expect([levelTicks[0]?.levelDb, levelTicks.at(-1)?.levelDb]).toEqual(expected);
+  });
+
+  it('keeps every level and threshold strictly inside the plot', () => {
+    fc.assert(
+      fc.property(levelsArbitrary, (levelsDb) => {
+        const { plot, getY } = layoutLevels(levelsDb);
+        return [...levelsDb, 85, 90].map(getY).every((y) => y > plot.top && y < plot.bottom);
+      }),
+    );
+  });
+
+  it('ignores points outside the time span', () => {
+    const { levelTicks } = layoutLevels([130, 80, 80], { timeSpan: { startT: 1, endT: 3 } });
+    expect(levelTicks[0]?.levelDb).toBe(100);
+  });
+});
+
+describe('trace', () => {
+  it('passes through a one-second spike in 12 hours', () => {
+    const levelsDb = Array.from({ length: 43_200 }, (_, t) => (t === 20_000 ? 118 : 60));
+    const { traces, getX, getY } = layoutLevels(levelsDb);
+    expect(traces[0]?.linePath).toContain(`L${getX(20_000.5)} ${getY(118)}L`);
+  });
+
+  it('draws a single point across the plot', () => {
+    const { traces, plot, getY } = layoutLevels([80]);
+    const y = getY(80);
+    expect(traces[0]?.linePath).toBe(`M${plot.left} ${y}L193 ${y}L${plot.right} ${y}`);
+  });
+
+  it('is empty for an empty series', () => {
+    expect(layoutLevels([]).traces).toEqual([{ linePath: '', areaPath: '' }]);
+  });
+
+  it('ends a shorter series early on the shared time axis', () => {
+    const { traces, getY } = layoutLevels([], {
+      series: [createPoints([80, 80]), createPoints([75])],
+    });
+    expect(traces[1]?.linePath.endsWith(`L193 ${getY(75)}`)).toBe(true);
+  });
+});
+
+describe('thresholds', () => {
+  it('keeps labels apart and inside the chart, also for equal levels', () => {
+    const thresholdsArbitrary = fc.array(fc.integer({ min: 80, max: 90 }), {
+      minLength: 2,
+      maxLength: 3,
+    });
+    fc.assert(
+      fc.property(
+        levelsArbitrary,
+        thresholdsArbitrary,
+        fc.integer({ min: 120, max: 400 }),
+        (levelsDb, thresholdsDb, height) => {
+          const thresholds = thresholdsDb.map((levelDb) => ({ ...ACTION, levelDb }));
+          const geometry = layoutLevels(levelsDb, { thresholds }, { width: 288, height });
+          let previousBottom = 0;
+          for (const { labelY } of geometry.thresholds) {
+            expect(labelY - CHART_LINE_HEIGHT / 2).toBeGreaterThan(previousBottom - 0.001);
+            previousBottom = labelY + CHART_LINE_HEIGHT / 2;
+          }
+          expect(previousBottom).toBeLessThanOrEqual(geometry.plot.bottom);
+        },
+      ),
+    );
+  });
+
+  it('labels the limit above an action level that equals it', () => {
+    const { thresholds } = layoutLevels([80], { thresholds: [ACTION, { ...LIMIT, levelDb: 85 }] });
+    expect(thresholds.map(({ label }) => label)).toEqual(['Limit', 'Action']);
+  });
+
+  it('starts the over-limit colour at the limit', () => {
+    const { limitY, getY } = layoutLevels([80, 95]);
+    expect(limitY).toBe(getY(90));
+  });
+});
+
+describe('time axis', () => {
+  const minute = Array<number>(60).fill(80);
+
+  it('spaces ticks over a rolling window that starts before the recording', () => {
+    const { timeTicks } = layoutLevels([80], {
+      timeSpan: { startT: -59, endT: 1 },
+      timeTickCount: 3,
+    });
+    expect(timeTicks.map(({ t }) => t)).toEqual([-59, -29, 1]);
+  });
+
+  it('repeats no tick for a short series', () => {
+    expect(layoutLevels([80, 80]).timeTicks.map(({ t }) => t)).toEqual([0, 1, 2]);
+  });
+
+  it('omits the badge of a mark that would cover the previous one', () => {
+    const marks = [10, 11, 30].map((t) => ({ t, label: String(t) }));
+    expect(layoutLevels(minute, { marks }).marks.map(({ badge }) => badge !== null)).toEqual([
+      true,
+      false,
+      true,
+    ]);
+  });
+
+  it('keeps the highlight of an instant at the end visible', () => {
+    const { highlight } = layoutLevels(minute, { highlight: { startT: 60, endT: 60 } });
+    expect(highlight).toEqual({ x: 354, width: 4 });
+  });
+
+  it.each([
+    { x: -50, expectedDb: 70 },
+    { x: 193, expectedDb: 80 },
+    { x: 900, expectedDb: 90 },
+  ])('finds the $expectedDb dB point at x = $x', ({ x, expectedDb }) => {
+    const levelsDb = [70, 80, 90];
+    expect(findNearestPoint(createPoints(levelsDb), x, layoutLevels(levelsDb))?.maxDb).toBe(
+      expectedDb,
+    );
+  });
+});
