@@ -10,7 +10,7 @@ const ALLOWED_LAYERS = {
   features: ['application', 'domain', 'design-system', 'content'],
   application: ['domain', 'content'],
   domain: ['content'],
-  'design-system': [],
+  'design-system': ['domain'],
   infrastructure: ['application', 'domain'],
   content: [],
 };
