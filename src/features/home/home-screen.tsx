@@ -1,0 +1,8 @@
+import { Header } from '@/design-system/header';
+import { Screen } from '@/design-system/screen';
+import { useFormatter } from '@/features/common/use-formatter';
+
+export function HomeScreen() {
+  const { t } = useFormatter();
+  return <Screen header={<Header title={t('tabs.home')} />}>{null}</Screen>;
+}

@@ -1,0 +1,88 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { fontAssets } from '@/design-system/fonts';
+import { LoadingView } from '@/design-system/loading-view';
+import { OverlayProvider } from '@/design-system/overlay-provider';
+import { colors } from '@/design-system/tokens';
+import {
+  ApplicationContext,
+  useApplication,
+  useSettings,
+} from '@/features/common/application-context';
+
+import type { Launcher } from './launcher';
+import { LocalizationProvider } from './localization-provider';
+import { OpenFailureScreen } from './open-failure-screen';
+
+void SplashScreen.preventAutoHideAsync();
+
+type AppShellProps = {
+  launcher: Launcher;
+  /** The routes, which render once the application is open. */
+  children: ReactNode;
+};
+
+function OpenApplication({ children }: { children: ReactNode }) {
+  const { device } = useApplication().services;
+  const { languageOverride } = useSettings();
+  return (
+    <LocalizationProvider device={device} languageOverride={languageOverride}>
+      <OverlayProvider>{children}</OverlayProvider>
+    </LocalizationProvider>
+  );
+}
+
+function LaunchGate({ launcher, children }: AppShellProps) {
+  const state = useStore(launcher.store);
+
+  useEffect(() => {
+    if (state.status !== 'opening') SplashScreen.hide();
+  }, [state.status]);
+
+  if (state.status === 'open') {
+    return (
+      <ApplicationContext value={state.application}>
+        <OpenApplication>{children}</OpenApplication>
+      </ApplicationContext>
+    );
+  }
+  // The language override is in the database, so these states use the device's language.
+  return (
+    <LocalizationProvider device={launcher.services.device} languageOverride={null}>
+      <OverlayProvider>
+        {state.status === 'failed' ? (
+          <OpenFailureScreen onRetry={launcher.retry} />
+        ) : (
+          <LoadingView />
+        )}
+      </OverlayProvider>
+    </LocalizationProvider>
+  );
+}
+
+/** Everything that the routes need above them. */
+export function AppShell({ launcher, children }: AppShellProps) {
+  // If the bundled fonts fail to load, the app runs with the system font.
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <StatusBar style="light" />
+        {(areFontsLoaded || fontError !== null) && (
+          <LaunchGate launcher={launcher}>{children}</LaunchGate>
+        )}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.background },
+});
