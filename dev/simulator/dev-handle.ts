@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+
+import type { Launcher } from '@/features/shell/launcher';
+import { loadSampleSessions } from '@dev/sample-data/sample-sessions';
+
+import { getOpenApplication } from './get-open-application';
+import type { Simulator } from './simulator';
+
+export type DevHandle = ReturnType<typeof createDevHandle>;
+
+declare global {
+  interface Window {
+    /** Set by the development entry point, for browser scripts and the browser's console. */
+    decimark: DevHandle;
+  }
+}
+
+export function createDevHandle(launcher: Launcher, simulator: Simulator) {
+  const getApplication = () => getOpenApplication(launcher);
+
+  return {
+    launcher,
+    simulator,
+    router,
+    getApplication,
+    loadSampleData: () => loadSampleSessions(getApplication()),
+  };
+}
