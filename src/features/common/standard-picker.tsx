@@ -1,0 +1,20 @@
+import { getStandard, STANDARD_IDS, type StandardId } from '@/domain/exposure/standard';
+
+import { ChoiceRow } from './choice-row';
+import { useFormatter } from './use-formatter';
+
+type StandardPickerProps = {
+  title: string;
+  value: StandardId;
+  onSelect: (standardId: StandardId) => void;
+};
+
+export function StandardPicker(props: StandardPickerProps) {
+  const { t } = useFormatter();
+  const options = STANDARD_IDS.map((standardId) => ({
+    value: standardId,
+    label: getStandard(standardId).citation,
+    caption: t(`exposure:standardRegion.${standardId}`),
+  }));
+  return <ChoiceRow {...props} icon="standard" options={options} />;
+}
