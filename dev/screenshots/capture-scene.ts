@@ -15,6 +15,7 @@ export const PHONES = [
 type Phone = (typeof PHONES)[number];
 
 const MAX_FULL_HEIGHT = 6000;
+const LOADING_TIMEOUT_MS = 5000;
 /** Lets measured layouts and transitions finish after a resize. */
 const LAYOUT_DELAY_MS = 400;
 
@@ -29,6 +30,15 @@ type CaptureOptions = {
 async function emulatePhone(page: Page, session: CDPSession, phone: Phone): Promise<void> {
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
   await page.setViewportSize({ width: phone.width, height: phone.height });
+}
+
+/** Gives up after LOADING_TIMEOUT_MS, because a scene may show a loading state on purpose. */
+async function waitUntilLoaded(page: Page): Promise<void> {
+  await page
+    .locator('[aria-busy="true"]:visible')
+    .first()
+    .waitFor({ state: 'hidden', timeout: LOADING_TIMEOUT_MS })
+    .catch(() => undefined);
 }
 
 /** Returns the height that the scroll views of the focused screen hide. */
@@ -71,6 +81,7 @@ export async function captureScene(scene: NamedScene, options: CaptureOptions): 
         await app.open(origin);
         if (!scene.isFirstLaunch) await app.skipOnboarding();
         await scene.prepare?.(app);
+        await waitUntilLoaded(page);
         // Removes the hover state that the last click left behind.
         await page.mouse.move(0, 0);
       }

@@ -10,3 +10,10 @@ jest.mock(
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
+
+// react-native-webview publishes no mock. A host element keeps its props visible to tests.
+jest.mock('react-native-webview', () => ({
+  __esModule: true,
+  WebView: 'WebView',
+  default: 'WebView',
+}));
