@@ -1,5 +1,6 @@
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 
+import { createAssessmentService } from './assessment-service';
 import { loadCalibrationService } from './calibration-service';
 import { createDataVersion } from './data-version';
 import { createNotices } from './notices';
@@ -25,6 +26,12 @@ async function createApplication(services: Services, storage: Storage) {
   const writer = createSessionWriter(storage.sessions);
   const unsavedSessions = createUnsavedSessions(storage, services.storageProvider, writer);
   const library = createSessionLibrary({ storage, writer, unsavedSessions, dataVersion });
+  const assessments = createAssessmentService({
+    repository: storage.assessments,
+    library,
+    dataVersion,
+    services,
+  });
   const microphone = createMicrophone(services);
   const recorder = createRecorder({
     services,
@@ -65,6 +72,7 @@ async function createApplication(services: Services, storage: Storage) {
     writer,
     unsavedSessions,
     library,
+    assessments,
     recorder,
     levelMonitor,
     deleteAllData,

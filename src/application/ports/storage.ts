@@ -1,3 +1,4 @@
+import type { Assessment } from '@/domain/assessment/assessment';
 import type { Calibration } from '@/domain/calibration/calibration';
 import type { ExposurePeriod } from '@/domain/exposure/dose';
 import type { ResultStatus } from '@/domain/exposure/verdict';
@@ -68,12 +69,28 @@ export type CalibrationRepository = {
   setActiveCalibration: (calibration: Calibration | null) => Promise<void>;
 };
 
+export type AssessmentRepository = {
+  findAssessment: (assessmentId: string) => Promise<Assessment | null>;
+  /** Newest first. */
+  listAssessments: (page?: Page) => Promise<Assessment[]>;
+  /** The assessments that have a task recorded in the session, newest first. */
+  listAssessmentsUsingSession: (sessionId: string) => Promise<Pick<Assessment, 'id' | 'name'>[]>;
+  saveAssessment: (assessment: Assessment) => Promise<void>;
+  /** Reads, changes and writes the assessment in one transaction. Rejects if it does not exist. */
+  updateAssessment: (
+    assessmentId: string,
+    getChanges: (assessment: Assessment) => Partial<Assessment>,
+  ) => Promise<void>;
+  deleteAssessment: (assessmentId: string) => Promise<void>;
+};
+
 export type Storage = {
   sessions: SessionRepository;
   samples: SampleRepository;
   events: EventRepository;
   settings: SettingsRepository;
   calibrations: CalibrationRepository;
+  assessments: AssessmentRepository;
   deleteAllData: () => Promise<void>;
   close: () => Promise<void>;
 };

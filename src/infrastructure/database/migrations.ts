@@ -93,4 +93,25 @@ export const MIGRATIONS: readonly string[] = [
   ALTER TABLE sessions ADD COLUMN octaveBandLevelsDb TEXT;
   ALTER TABLE samples ADD COLUMN bandLevelsDb TEXT;
   `,
+  `
+  CREATE TABLE assessments (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    standardId TEXT NOT NULL,
+    createdAt TEXT NOT NULL,
+    utcOffsetMin INTEGER NOT NULL
+  ) STRICT;
+
+  CREATE TABLE assessmentTasks (
+    id TEXT PRIMARY KEY,
+    assessmentId TEXT NOT NULL REFERENCES assessments (id) ON DELETE CASCADE,
+    position INTEGER NOT NULL,
+    name TEXT NOT NULL,
+    durationSec INTEGER NOT NULL,
+    sessionId TEXT, -- Not a foreign key: the snapshot in source outlives the session.
+    source TEXT NOT NULL -- JSON
+  ) STRICT;
+  CREATE INDEX tasksByAssessment ON assessmentTasks (assessmentId);
+  CREATE INDEX tasksBySession ON assessmentTasks (sessionId);
+  `,
 ];

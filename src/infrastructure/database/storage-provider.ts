@@ -1,5 +1,6 @@
 import type { Storage, StorageProvider } from '@/application/ports/storage';
 
+import { createAssessmentRepository } from './assessment-repository';
 import { createCalibrationRepository } from './calibration-repository';
 import type { Database } from './database';
 import { createEventRepository } from './event-repository';
@@ -32,6 +33,7 @@ function createStorage(database: Database): Storage {
     events: createEventRepository(database),
     settings: createSettingsRepository(database),
     calibrations: createCalibrationRepository(database),
+    assessments: createAssessmentRepository(database),
     deleteAllData: () => deleteAllData(database),
     close: database.close,
   };
