@@ -1,0 +1,31 @@
+import { memo } from 'react';
+
+import type { LiveStore } from '@/application/recording/measurement';
+import { LevelBar } from '@/design-system/charts/level-bar';
+import { HeroReading } from '@/design-system/hero-reading';
+import type { Tone } from '@/design-system/tokens';
+import type { Standard } from '@/domain/exposure/standard';
+import { listThresholds } from '@/features/common/charts/thresholds';
+import { NO_VALUE } from '@/features/common/text/figures';
+import { useFocusedStore } from '@/features/common/use-focused-store';
+import { useFormatter } from '@/features/common/use-formatter';
+
+type LevelReadoutProps = { liveStore: LiveStore; standard: Standard; tone: Tone };
+
+/** The only part of the Meter that renders between two samples. */
+export const LevelReadout = memo(function LevelReadout({
+  liveStore,
+  standard,
+  tone,
+}: LevelReadoutProps) {
+  const { t, formatDb } = useFormatter();
+  const levelDb = useFocusedStore(liveStore, ({ level }) => level?.levelDb ?? null);
+  const thresholdsDb = listThresholds(standard, t).map((threshold) => threshold.levelDb);
+
+  return (
+    <>
+      <HeroReading value={levelDb === null ? NO_VALUE : formatDb(levelDb)} unit={t('units.dbA')} />
+      <LevelBar levelDb={levelDb} thresholdsDb={thresholdsDb} tone={tone} />
+    </>
+  );
+});
