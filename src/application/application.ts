@@ -6,6 +6,7 @@ import { createDataVersion } from './data-version';
 import { createNotices } from './notices';
 import type { Services } from './ports/services';
 import type { Storage } from './ports/storage';
+import { createProtectorCheckService } from './protector-check-service';
 import { createSessionHeader } from './recording/create-session-header';
 import { createLevelMonitor } from './recording/level-monitor';
 import { createMicrophone } from './recording/microphone';
@@ -73,6 +74,7 @@ async function createApplication(services: Services, storage: Storage) {
     unsavedSessions,
     library,
     assessments,
+    protectorChecks: createProtectorCheckService(storage.protectorChecks, dataVersion),
     recorder,
     levelMonitor,
     deleteAllData,

@@ -2,6 +2,7 @@ import type { Assessment } from '@/domain/assessment/assessment';
 import type { Calibration } from '@/domain/calibration/calibration';
 import type { ExposurePeriod } from '@/domain/exposure/dose';
 import type { ResultStatus } from '@/domain/exposure/verdict';
+import type { ProtectorCheck, ProtectorOwner } from '@/domain/protector/protector-check';
 import type { Sample, TimelinePoint } from '@/domain/session/sample';
 import type { OpenSession, Session } from '@/domain/session/session';
 import type { EventType, SessionEvent } from '@/domain/session/session-event';
@@ -84,6 +85,13 @@ export type AssessmentRepository = {
   deleteAssessment: (assessmentId: string) => Promise<void>;
 };
 
+export type ProtectorCheckRepository = {
+  findCheck: (owner: ProtectorOwner) => Promise<ProtectorCheck | null>;
+  /** Replaces the owner's check. Deleting the owner deletes it. */
+  saveCheck: (owner: ProtectorOwner, check: ProtectorCheck) => Promise<void>;
+  deleteCheck: (owner: ProtectorOwner) => Promise<void>;
+};
+
 export type Storage = {
   sessions: SessionRepository;
   samples: SampleRepository;
@@ -91,6 +99,7 @@ export type Storage = {
   settings: SettingsRepository;
   calibrations: CalibrationRepository;
   assessments: AssessmentRepository;
+  protectorChecks: ProtectorCheckRepository;
   deleteAllData: () => Promise<void>;
   close: () => Promise<void>;
 };

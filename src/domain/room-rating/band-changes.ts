@@ -12,9 +12,9 @@ export type BandChange = {
   direction: 'lower' | 'higher' | 'noClearDifference';
 };
 
-const MIN_CLEAR_CHANGE_DB = 3;
+export const MIN_CLEAR_CHANGE_DB = 3;
 
-function classifyChange(changeDb: number): BandChange['direction'] {
+export function classifyChange(changeDb: number): BandChange['direction'] {
   if (Math.abs(changeDb) < MIN_CLEAR_CHANGE_DB) return 'noClearDifference';
   return changeDb < 0 ? 'lower' : 'higher';
 }

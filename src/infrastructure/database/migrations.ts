@@ -114,4 +114,17 @@ export const MIGRATIONS: readonly string[] = [
   CREATE INDEX tasksByAssessment ON assessmentTasks (assessmentId);
   CREATE INDEX tasksBySession ON assessmentTasks (sessionId);
   `,
+  `
+  CREATE TABLE protectorChecks (
+    sessionId TEXT UNIQUE REFERENCES sessions (id) ON DELETE CASCADE,
+    assessmentId TEXT UNIQUE REFERENCES assessments (id) ON DELETE CASCADE,
+    protectorName TEXT,
+    method TEXT NOT NULL,
+    ratingDb REAL NOT NULL,
+    protectorType TEXT NOT NULL,
+    typedLceqDb REAL,
+    typedLeqDb REAL,
+    CHECK ((sessionId IS NULL) <> (assessmentId IS NULL))
+  ) STRICT;
+  `,
 ];

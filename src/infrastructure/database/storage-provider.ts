@@ -5,6 +5,7 @@ import { createCalibrationRepository } from './calibration-repository';
 import type { Database } from './database';
 import { createEventRepository } from './event-repository';
 import { openDatabase } from './open-database';
+import { createProtectorCheckRepository } from './protector-check-repository';
 import { createSampleRepository } from './sample-repository';
 import { createSessionRepository } from './session-repository';
 import { createSettingsRepository } from './settings-repository';
@@ -34,6 +35,7 @@ function createStorage(database: Database): Storage {
     settings: createSettingsRepository(database),
     calibrations: createCalibrationRepository(database),
     assessments: createAssessmentRepository(database),
+    protectorChecks: createProtectorCheckRepository(database),
     deleteAllData: () => deleteAllData(database),
     close: database.close,
   };

@@ -1,0 +1,55 @@
+import { expect, it } from 'vitest';
+
+import type { ProtectorCheck } from '@/domain/protector/protector-check';
+import { addScriptedSession } from '@dev/sample-data/add-scripted-session';
+import { openTestApplication } from '@test/support/open-test-application';
+
+const CHECK: ProtectorCheck = {
+  protectorName: 'Yellow earmuffs',
+  method: 'oshaField',
+  ratingDb: 25,
+  protectorType: 'earmuffs',
+  typedLceqDb: null,
+  typedLeqDb: null,
+};
+
+async function openWithOwners() {
+  const { application } = await openTestApplication();
+  const session = await addScriptedSession(application);
+  const assessment = await application.assessments.createAssessment({
+    name: 'Welder',
+    standardId: 'eu',
+  });
+  const sessionOwner = { type: 'session', id: session.id } as const;
+  const assessmentOwner = { type: 'assessment', id: assessment.id } as const;
+  await application.protectorChecks.saveCheck(sessionOwner, CHECK);
+  await application.protectorChecks.saveCheck(assessmentOwner, CHECK);
+  const findRatingsDb = () =>
+    Promise.all(
+      [sessionOwner, assessmentOwner].map(
+        async (owner) => (await application.protectorChecks.findCheck(owner))?.ratingDb,
+      ),
+    );
+  return { ...application, session, sessionOwner, assessmentOwner, findRatingsDb };
+}
+
+it('replaces the check of one owner and leaves the other', async () => {
+  const { protectorChecks, assessmentOwner, findRatingsDb } = await openWithOwners();
+  await protectorChecks.saveCheck(assessmentOwner, { ...CHECK, ratingDb: 30 });
+  expect(await findRatingsDb()).toEqual([25, 30]);
+});
+
+it('keeps a check when its owner is edited', async () => {
+  const { library, assessments, session, assessmentOwner, findRatingsDb } = await openWithOwners();
+  await library.updateMetadata(session, { ...session, shiftHours: 12 });
+  await assessments.updateSetup(assessmentOwner.id, { name: 'Fitter' });
+  expect(await findRatingsDb()).toEqual([25, 25]);
+});
+
+it('deletes a check with its owner', async () => {
+  const { library, assessments, session, assessmentOwner, findRatingsDb } = await openWithOwners();
+  await library.deleteSession(session.id);
+  expect(await findRatingsDb()).toEqual([undefined, 25]);
+  await assessments.deleteAssessment(assessmentOwner.id);
+  expect(await findRatingsDb()).toEqual([undefined, undefined]);
+});

@@ -1,0 +1,73 @@
+import { roundDb } from '@/domain/acoustics/decibels';
+import { calculateAllowedTimeSec } from '@/domain/exposure/dose';
+import { isTooShortForTwa } from '@/domain/exposure/shift-exposure';
+import { getStandard } from '@/domain/exposure/standard';
+import { classifyChange } from '@/domain/room-rating/band-changes';
+import type { Session } from '@/domain/session/session';
+
+export const MIN_COMPARED_SESSION_COUNT = 2;
+export const MAX_COMPARED_SESSION_COUNT = 4;
+
+/** These cast doubt on the levels themselves. */
+const LEVEL_CAVEATS = ['calibration', 'device', 'overload', 'tooShort'] as const;
+/** These leave the levels comparable, but not the dose, TWA and verdict. */
+const RULE_CAVEATS = ['standard', 'doseThreshold', 'shiftHours'] as const;
+
+export type ComparisonCaveat = (typeof LEVEL_CAVEATS | typeof RULE_CAVEATS)[number];
+
+function hasCaveat(caveat: ComparisonCaveat, sessions: readonly Session[]): boolean {
+  const differs = (property: keyof Session) =>
+    new Set(sessions.map((session) => session[property])).size > 1;
+  switch (caveat) {
+    case 'calibration':
+      return differs('calibrationOffsetDb') || differs('deviceReferenceDb');
+    case 'device':
+      return differs('deviceModel');
+    case 'overload':
+      return sessions.some((session) => session.overloadSec > 0);
+    case 'tooShort':
+      return sessions.some((session) => isTooShortForTwa(session.durationSec));
+    case 'standard':
+      return differs('standardId');
+    case 'doseThreshold':
+    case 'shiftHours':
+      return differs(caveat);
+  }
+}
+
+export function listComparisonCaveats(sessions: readonly Session[]): ComparisonCaveat[] {
+  return [...LEVEL_CAVEATS, ...RULE_CAVEATS].filter((caveat) => hasCaveat(caveat, sessions));
+}
+
+export function areLevelsComparable(sessions: readonly Session[]): boolean {
+  return !LEVEL_CAVEATS.some((caveat) => hasCaveat(caveat, sessions));
+}
+
+/** Oldest first, so that a pair reads as before and after. */
+export function sortChronologically(sessions: readonly Session[]): Session[] {
+  return [...sessions].sort((a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt));
+}
+
+export type LeqChange = {
+  /** After minus before: negative when it became quieter. */
+  changeDb: number;
+  isClear: boolean;
+  /** Null unless the levels are comparable and one standard, so one exchange rate, applies. */
+  allowedTime: { beforeSec: number; afterSec: number } | null;
+};
+
+export function calculateLeqChange(before: Session, after: Session): LeqChange {
+  const changeDb = roundDb(after.leqDb - before.leqDb);
+  const standard = getStandard(before.standardId);
+  const hasAllowedTime = areLevelsComparable([before, after]) && after.standardId === standard.id;
+  return {
+    changeDb,
+    isClear: classifyChange(changeDb) !== 'noClearDifference',
+    allowedTime: hasAllowedTime
+      ? {
+          beforeSec: calculateAllowedTimeSec(before.leqDb, standard),
+          afterSec: calculateAllowedTimeSec(after.leqDb, standard),
+        }
+      : null,
+  };
+}
