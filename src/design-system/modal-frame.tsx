@@ -1,16 +1,10 @@
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import {
-  BackHandler,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { DOUBLE_TAP_INTERVAL_MS } from './app-pressable';
 import { colors, durationsMs } from './tokens';
+import { useHardwareBack } from './use-hardware-back';
 
 // Reanimated skips the animation under Reduce Motion.
 const fadeIn = FadeIn.duration(durationsMs.fast);
@@ -25,7 +19,7 @@ type ModalFrameProps = {
 /** The scrim and dismissal behaviour shared by dialogs and sheets. */
 export function ModalFrame({ children, onDismiss, onScrimPress }: ModalFrameProps) {
   const isScrimEnabled = useRef(false);
-  const dismiss = useEffectEvent(onDismiss);
+  useHardwareBack(onDismiss);
 
   // The second tap of a double tap on the opening control lands on the scrim.
   useEffect(() => {
@@ -33,15 +27,6 @@ export function ModalFrame({ children, onDismiss, onScrimPress }: ModalFrameProp
       isScrimEnabled.current = true;
     }, DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timeout);
-  }, []);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      dismiss();
-      return true;
-    });
-    return () => subscription.remove();
   }, []);
 
   return (

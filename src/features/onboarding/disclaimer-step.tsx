@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/design-system/app-text';
+import { Band } from '@/design-system/band';
+import { Gutter } from '@/design-system/gutter';
+import { Icon } from '@/design-system/icon';
+import { Note } from '@/design-system/note';
+import { spacing } from '@/design-system/tokens';
+import { useIsStacked } from '@/design-system/use-is-stacked';
+import { useFormatter } from '@/features/common/use-formatter';
+
+import { LevelIllustration } from './level-illustration';
+
+export function DisclaimerStep() {
+  const { t } = useFormatter();
+  // With little room, the disclaimer takes the illustration's space so that it is in view.
+  const isStacked = useIsStacked();
+
+  return (
+    <>
+      <Gutter style={styles.introduction}>
+        <AppText role="heading" variant="display">
+          {t('onboarding:headline')}
+        </AppText>
+        {!isStacked && <LevelIllustration />}
+      </Gutter>
+      <Band style={styles.disclaimer}>
+        <View style={styles.titleLine}>
+          <Icon name="alert" color="action" />
+          <AppText role="heading" variant="bodyStrong" color="action" style={styles.title}>
+            {t('onboarding:disclaimerTitle')}
+          </AppText>
+        </View>
+        <AppText color="secondary">{t('exposure:disclaimer.full')}</AppText>
+      </Band>
+      <Gutter>
+        <Note icon="privacy" text={t('onboarding:privacy')} />
+      </Gutter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { flexGrow: 1, paddingBottom: spacing.sm },
+  disclaimer: { gap: spacing.sm, paddingVertical: spacing.lg },
+  titleLine: { flexDirection: 'row', gap: spacing.sm },
+  title: { flex: 1 },
+});
