@@ -12,17 +12,19 @@ import { useFormatter } from './use-formatter';
 type VerdictHeroProps = {
   verdict: VerdictText;
   standard: Standard;
+  trailingText?: string;
   /** The metrics that the verdict rests on. */
   children: ReactNode;
 };
 
-export function VerdictHero({ verdict, standard, children }: VerdictHeroProps) {
+export function VerdictHero({ verdict, standard, trailingText, children }: VerdictHeroProps) {
   const { t } = useFormatter();
 
   return (
     <Hero
       tone={getStatusTone(verdict.status)}
       caption={t('detail:heroCaption', { standard: standard.label, limitDb: standard.limitDb })}
+      trailingText={trailingText}
       title={verdict.title}
       message={verdict.advice}
       footer={<MetricGrid>{children}</MetricGrid>}

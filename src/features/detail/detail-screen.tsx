@@ -1,35 +1,49 @@
-import { Gutter } from '@/design-system/gutter';
-import { Header } from '@/design-system/header';
+import { useState } from 'react';
+
 import { Screen } from '@/design-system/screen';
-import { getStandard } from '@/domain/exposure/standard';
-import { FigureMetric } from '@/features/common/figure-metric';
 import { goBack } from '@/features/common/go-back';
-import { SessionRoute } from '@/features/common/session-route';
-import { describeVerdict } from '@/features/common/text/verdict-text';
+import { RecordScreen } from '@/features/common/record-screen';
 import { useFormatter } from '@/features/common/use-formatter';
-import { VerdictHero } from '@/features/common/verdict-hero';
 import { SaveErrorBanner } from '@/features/storage/save-error-banner';
+
+import { DetailContent } from './detail-content';
+import { DetailHeader } from './detail-header';
+import { ExportBar } from './export-bar';
+import type { SessionDetail } from './load-session-detail';
+import { useDeleteSession } from './use-delete-session';
+import { useSessionDetail } from './use-session-detail';
 
 export function DetailScreen() {
   const { t } = useFormatter();
+  const deleteSession = useDeleteSession();
+  const liveQuery = useSessionDetail();
+  // A delete freezes the query, so that the closing screen does not turn into "not found".
+  const [frozenQuery, setFrozenQuery] = useState<typeof liveQuery | null>(null);
+
+  async function deleteAndGoBack({ session }: SessionDetail): Promise<void> {
+    setFrozenQuery(liveQuery);
+    if (await deleteSession(session)) goBack();
+    else setFrozenQuery(null);
+  }
 
   return (
-    <SessionRoute title={t('detail:title')}>
-      {(session) => {
-        const standard = getStandard(session.standardId);
-        return (
-          <Screen header={<Header title={session.name} onBack={goBack} />}>
-            <SaveErrorBanner />
-            <Gutter>
-              <VerdictHero verdict={describeVerdict(session, standard, t)} standard={standard}>
-                <FigureMetric id="twa" result={session} />
-                <FigureMetric id="shiftDose" result={session} />
-                <FigureMetric id="allowedTime" result={session} />
-              </VerdictHero>
-            </Gutter>
-          </Screen>
-        );
-      }}
-    </SessionRoute>
+    <RecordScreen
+      query={frozenQuery ?? liveQuery}
+      title={t('detail:title')}
+      notFoundTitle={t('sessionNotFound.title')}
+    >
+      {(detail) => (
+        <Screen
+          isScrollable={false}
+          header={
+            <DetailHeader session={detail.session} onDelete={() => deleteAndGoBack(detail)} />
+          }
+          footer={<ExportBar session={detail.session} />}
+        >
+          <SaveErrorBanner />
+          <DetailContent detail={detail} />
+        </Screen>
+      )}
+    </RecordScreen>
   );
 }

@@ -1,0 +1,111 @@
+import type { Formatter } from '@/application/localization/formatter';
+import type { Tone } from '@/design-system/tokens';
+import { projectDosePct } from '@/domain/exposure/dose';
+import { isTooShortForTwa } from '@/domain/exposure/shift-exposure';
+import { getStandard } from '@/domain/exposure/standard';
+import type { Session } from '@/domain/session/session';
+import { describeCalibration } from '@/features/common/text/calibration-text';
+import { type FigureId, getFigure } from '@/features/common/text/figures';
+
+import type { SessionDetail } from './load-session-detail';
+
+export type FactRow = { label: string; value: string; tone?: Tone };
+
+/** Omits the rows that have no value. */
+function keepFilledRows(rows: (Omit<FactRow, 'value'> & { value: string | null })[]): FactRow[] {
+  return rows.flatMap(({ value, ...row }) => (value === null ? [] : [{ ...row, value }]));
+}
+
+/** The figures that the hero and the metrics above the timeline leave out. */
+export function listMeasurementRows(
+  { session, pelDosePct }: SessionDetail,
+  formatter: Formatter,
+): FactRow[] {
+  const { t, formatPct } = formatter;
+  const { durationSec, shiftHours, overloadSec } = session;
+  const qualifyLabel = (label: string) =>
+    overloadSec > 0 ? t('exposure:atLeast', { label }) : label;
+  const createFigureRow = (id: FigureId) => {
+    const { label, value, unit } = getFigure(id, session, formatter);
+    return { label, value: unit ? `${value} ${unit}` : value };
+  };
+
+  return keepFilledRows([
+    createFigureRow('duration'),
+    createFigureRow('min'),
+    createFigureRow('lceq'),
+    { label: qualifyLabel(t('detail:measurement.dose')), value: formatPct(session.dosePct) },
+    {
+      label: qualifyLabel(t('exposure:figure.pelDose')),
+      value:
+        pelDosePct === null || isTooShortForTwa(durationSec)
+          ? null
+          : t('detail:measurement.perShift', {
+              dose: formatPct(projectDosePct(pelDosePct, durationSec, shiftHours)),
+            }),
+    },
+  ]);
+}
+
+export function listMetadataRows(session: Session, formatter: Formatter): FactRow[] {
+  const { t, formatDate, formatTime, formatUtcOffset } = formatter;
+  const { utcOffsetMin } = session;
+  const startEpochMs = Date.parse(session.startedAt);
+  const createFieldRow = (
+    field: 'name' | 'client' | 'site' | 'room' | 'machine' | 'notes' | 'inspectorName',
+  ) => ({
+    label: t(`exposure:field.${field}`),
+    value: session[field],
+  });
+
+  return keepFilledRows([
+    ...(['name', 'client', 'site', 'room', 'machine', 'notes'] as const).map(createFieldRow),
+    { label: t('detail:metadata.date'), value: formatDate(startEpochMs, utcOffsetMin) },
+    {
+      label: t('detail:metadata.time'),
+      value: t('detail:metadata.timeRange', {
+        startTime: formatTime(startEpochMs, utcOffsetMin),
+        endTime: formatTime(Date.parse(session.endedAt), utcOffsetMin),
+        utcOffset: formatUtcOffset(utcOffsetMin),
+      }),
+    },
+    { label: t('exposure:parameter.standard'), value: getStandard(session.standardId).citation },
+    {
+      label: t('exposure:field.shiftHours'),
+      value: t('duration.hours', { hours: formatter.formatNumber(session.shiftHours) }),
+    },
+    createFieldRow('inspectorName'),
+  ]);
+}
+
+export function listQualityRows(
+  { session, pauses }: SessionDetail,
+  formatter: Formatter,
+): FactRow[] {
+  const { t, formatDate, formatDuration } = formatter;
+  const { calibratedAt, overloadSec } = session;
+  const pausedSec = pauses.reduce((sum, { pauseSec }) => sum + (pauseSec ?? 0), 0);
+
+  return keepFilledRows([
+    {
+      label: t('detail:quality.calibration'),
+      value: describeCalibration(session, formatter),
+      tone: calibratedAt === null ? 'action' : undefined,
+    },
+    {
+      label: t('detail:quality.calibratedOn'),
+      value: calibratedAt && formatDate(Date.parse(calibratedAt), session.utcOffsetMin),
+    },
+    { label: t('detail:quality.referenceMeter'), value: session.referenceMeter },
+    {
+      label: t('exposure:event.overload'),
+      value: overloadSec > 0 ? formatDuration(overloadSec) : t('detail:quality.none'),
+      tone: overloadSec > 0 ? 'action' : undefined,
+    },
+    {
+      label: t('exposure:event.pause'),
+      value: pauses.length > 0 ? formatDuration(pausedSec) : null,
+    },
+    { label: t('detail:quality.phone'), value: session.deviceModel },
+  ]);
+}

@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { BulletList } from '@/design-system/bullet-list';
+import { Gutter } from '@/design-system/gutter';
+import { MenuRow } from '@/design-system/menu-row';
+import { Section } from '@/design-system/section';
+import { spacing } from '@/design-system/tokens';
+import type { Session } from '@/domain/session/session';
+import { useFormatter } from '@/features/common/use-formatter';
+
+export function NextSteps({ session, steps }: { session: Session; steps: readonly string[] }) {
+  const { t } = useFormatter();
+
+  return (
+    <Section variant="heading" title={t('exposure:nextSteps.title')}>
+      <Gutter style={styles.steps}>
+        <BulletList items={steps} />
+      </Gutter>
+      <MenuRow
+        icon="standard"
+        title={t('detail:allStandards.title')}
+        caption={t('detail:allStandards.caption')}
+        onPress={() => router.push(`/session/${session.id}/standards`)}
+      />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: { paddingVertical: spacing.md },
+});

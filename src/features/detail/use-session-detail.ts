@@ -1,0 +1,21 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useCallback } from 'react';
+
+import { useApplication, useSettings } from '@/features/common/application-context';
+import { type Query, useQuery } from '@/features/common/use-query';
+
+import { loadSessionDetail, type SessionDetail } from './load-session-detail';
+
+/** Loads the session that the route's `id` parameter names. */
+export function useSessionDetail(): Query<SessionDetail | null> {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { library } = useApplication();
+  const { chartResolution } = useSettings();
+
+  return useQuery(
+    useCallback(
+      () => loadSessionDetail(library, id, chartResolution),
+      [library, id, chartResolution],
+    ),
+  );
+}
