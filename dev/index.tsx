@@ -9,15 +9,20 @@ import { createStorageProvider } from '@/infrastructure/database/storage-provide
 
 import { DevPanel } from './panel/dev-panel';
 import { createDevHandle } from './simulator/dev-handle';
+import { FrameReportViewer } from './simulator/frame-report-viewer';
 import { createSimulator } from './simulator/simulator';
 
 const simulator = createSimulator();
 const services: Services = {
   clock: simulator.clock,
   device: simulator.device,
+  fileStore: simulator.fileStore,
   levelSource: simulator.levelSource,
+  pdfPrinter: simulator.pdfPrinter,
+  shareSheet: simulator.shareSheet,
   storageProvider: createStorageProvider(simulator.sqlDriver),
 };
+const views = { ReportViewer: FrameReportViewer };
 const launcher = createLauncher(services);
 const devHandle = createDevHandle(launcher, simulator);
 window.decimark = devHandle;
@@ -25,6 +30,6 @@ window.decimark = devHandle;
 registerRootComponent(() => (
   <>
     <DevPanel devHandle={devHandle} />
-    <AppRoot launcher={launcher} />
+    <AppRoot launcher={launcher} views={views} />
   </>
 ));

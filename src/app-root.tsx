@@ -1,13 +1,12 @@
 import { ExpoRoot } from 'expo-router';
 
-import { AppShell } from '@/features/shell/app-shell';
-import type { Launcher } from '@/features/shell/launcher';
+import { AppShell, type AppShellProps } from '@/features/shell/app-shell';
 
 const routeContext = require.context('./app', true, /\.tsx$/);
 
-export function AppRoot({ launcher }: { launcher: Launcher }) {
+export function AppRoot(props: Omit<AppShellProps, 'children'>) {
   return (
-    <AppShell launcher={launcher}>
+    <AppShell {...props}>
       <ExpoRoot context={routeContext} />
     </AppShell>
   );

@@ -10,6 +10,7 @@ import { createFaultySqlDriver } from '@dev/fakes/faulty-sql-driver';
 import { SCENARIOS } from '@dev/fakes/scenarios';
 import { createScriptedLevelSource, type ScriptedLevel } from '@dev/fakes/scripted-level-source';
 
+import { createBrowserExportServices } from './browser-export-services';
 import { openComputerMicrophone } from './computer-microphone';
 
 const READING_INTERVAL_MS = 1000 / READINGS_PER_SECOND;
@@ -34,6 +35,9 @@ export function createSimulator() {
   const store = createStore<SimulatorState>(() => ({ input: 'compressorRoom', faults: {} }));
   const scriptedSource = createScriptedLevelSource();
   const sqlDriver = createFaultySqlDriver(expoSqlDriver);
+  const exportServices = createBrowserExportServices(
+    () => store.getState().faults.failingWrites === true,
+  );
   const device = createFakeDevice();
   device.state.locale = {
     languageTags: [...navigator.languages],
@@ -100,5 +104,15 @@ export function createSimulator() {
   }
 
   setInterval(emitScriptedReading, READING_INTERVAL_MS);
-  return { store, clock, device, levelSource, sqlDriver, setInput, setFault, fastForward };
+  return {
+    ...exportServices,
+    store,
+    clock,
+    device,
+    levelSource,
+    sqlDriver,
+    setInput,
+    setFault,
+    fastForward,
+  };
 }

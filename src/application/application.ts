@@ -3,6 +3,7 @@ import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { createAssessmentService } from './assessment-service';
 import { loadCalibrationService } from './calibration-service';
 import { createDataVersion } from './data-version';
+import { createExporter } from './export/exporter';
 import { createNotices } from './notices';
 import type { Services } from './ports/services';
 import type { Storage } from './ports/storage';
@@ -51,10 +52,13 @@ async function createApplication(services: Services, storage: Storage) {
   const levelMonitor = createLevelMonitor(microphone, recorder);
 
   await recoverSessions({ storage, library, device: services.device, notices });
+  // Exports that cannot be deleted must not prevent the launch.
+  await services.fileStore.deleteAllFiles().catch(() => undefined);
 
   /** Returns the app to its first launch. A recording in progress is stopped and deleted too. */
   async function deleteAllData(): Promise<void> {
     await recorder.stop();
+    await services.fileStore.deleteAllFiles();
     await storage.deleteAllData();
     await writer.dropChanges();
     notices.store.setState({ notices: [] });
@@ -77,6 +81,7 @@ async function createApplication(services: Services, storage: Storage) {
     protectorChecks: createProtectorCheckService(storage.protectorChecks, dataVersion),
     recorder,
     levelMonitor,
+    exporter: createExporter(services),
     deleteAllData,
   };
 }

@@ -10,6 +10,7 @@ import type { SessionSetup } from '@/domain/session/session';
 import type { Settings } from '@/domain/settings';
 import { AppShell } from '@/features/shell/app-shell';
 import { createLauncher } from '@/features/shell/launcher';
+import { FakeReportViewer } from '@dev/fakes/fake-report-viewer';
 import { createNodeServices, type NodeServices } from '@dev/fakes/node-services';
 import type { ScriptedLevel, Segment } from '@dev/fakes/scripted-level-source';
 import { createSessionSetup } from '@dev/fakes/session-setup';
@@ -18,6 +19,7 @@ import { getOpenApplication } from '@dev/simulator/get-open-application';
 import { advanceTimers, runAction } from './interactions';
 
 const READING_INTERVAL_MS = 1000 / READINGS_PER_SECOND;
+const VIEWS = { ReportViewer: FakeReportViewer };
 
 type LaunchOptions = {
   url?: string;
@@ -55,7 +57,11 @@ async function launchApp(directory: string, previous: NodeServices, options: Lau
   const launcher = createLauncher(services);
   const view = renderRouter('src/app', {
     initialUrl: url,
-    wrapper: ({ children }) => <AppShell launcher={launcher}>{children}</AppShell>,
+    wrapper: ({ children }) => (
+      <AppShell launcher={launcher} views={VIEWS}>
+        {children}
+      </AppShell>
+    ),
   });
   // The routes mount after the first pass and load their queries in the second.
   await advanceTimers();

@@ -1,4 +1,5 @@
 import type { Clock, Device } from './device';
+import type { FileStore, PdfPrinter, ShareSheet } from './export';
 import type { LevelSource } from './level-source';
 import type { StorageProvider } from './storage';
 
@@ -6,6 +7,9 @@ import type { StorageProvider } from './storage';
 export type Services = {
   clock: Clock;
   device: Device;
+  fileStore: FileStore;
   levelSource: LevelSource;
+  pdfPrinter: PdfPrinter;
+  shareSheet: ShareSheet;
   storageProvider: StorageProvider;
 };

@@ -16,6 +16,7 @@ import {
   useApplication,
   useSettings,
 } from '@/features/common/application-context';
+import { type PlatformViews, PlatformViewsContext } from '@/features/report/platform-views';
 
 import type { Launcher } from './launcher';
 import { LocalizationProvider } from './localization-provider';
@@ -23,8 +24,9 @@ import { OpenFailureScreen } from './open-failure-screen';
 
 void SplashScreen.preventAutoHideAsync();
 
-type AppShellProps = {
+export type AppShellProps = {
   launcher: Launcher;
+  views: PlatformViews;
   /** The routes, which render once the application is open. */
   children: ReactNode;
 };
@@ -39,7 +41,7 @@ function OpenApplication({ children }: { children: ReactNode }) {
   );
 }
 
-function LaunchGate({ launcher, children }: AppShellProps) {
+function LaunchGate({ launcher, children }: Omit<AppShellProps, 'views'>) {
   const state = useStore(launcher.store);
 
   useEffect(() => {
@@ -68,7 +70,7 @@ function LaunchGate({ launcher, children }: AppShellProps) {
 }
 
 /** Everything that the routes need above them. */
-export function AppShell({ launcher, children }: AppShellProps) {
+export function AppShell({ launcher, views, children }: AppShellProps) {
   // If the bundled fonts fail to load, the app runs with the system font.
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   return (
@@ -76,7 +78,9 @@ export function AppShell({ launcher, children }: AppShellProps) {
       <SafeAreaProvider>
         <StatusBar style="light" />
         {(areFontsLoaded || fontError !== null) && (
-          <LaunchGate launcher={launcher}>{children}</LaunchGate>
+          <LaunchGate launcher={launcher}>
+            <PlatformViewsContext value={views}>{children}</PlatformViewsContext>
+          </LaunchGate>
         )}
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,0 +1,348 @@
+import type { Paper } from '@/application/ports/export';
+import { colors, printColors, printTones } from '@/design-system/tokens';
+
+import { css, type Html } from './html';
+import { getContentWidthPx, PREVIEW_GUTTER_PX } from './paper';
+
+const { background, surface, hairline, text, textSecondary } = printColors;
+
+/**
+ * A page has a fixed width, so the preview and both platforms break lines alike: WebKit prints
+ * CSS pixels larger than Chromium does, and shrinks content of this width back to fit.
+ */
+function createPageStyles(paper: Paper): Html {
+  const { widthPt, heightPt, marginPt } = paper;
+  return css`
+    @page {
+      size: ${widthPt}pt ${heightPt}pt;
+      margin: ${marginPt}pt;
+      @bottom-right {
+        content: counter(page) ' / ' counter(pages);
+        font: 9px sans-serif;
+        color: ${textSecondary};
+      }
+    }
+    * {
+      box-sizing: border-box;
+      margin: 0;
+      padding: 0;
+    }
+    html {
+      -webkit-print-color-adjust: exact;
+      print-color-adjust: exact;
+      -webkit-text-size-adjust: none;
+    }
+    body {
+      font:
+        11.5px/1.4 -apple-system,
+        Roboto,
+        'Helvetica Neue',
+        Arial,
+        sans-serif;
+      font-variant-numeric: tabular-nums;
+      color: ${text};
+      overflow-wrap: anywhere;
+    }
+    :lang(ko) {
+      word-break: keep-all;
+    }
+    .page {
+      box-sizing: content-box;
+      width: ${getContentWidthPx(paper)}px;
+    }
+    .page + .page {
+      page-break-before: always;
+    }
+    .page > * + * {
+      margin-top: 16px;
+    }
+    @media screen {
+      html {
+        background: ${colors.background};
+        scrollbar-width: none;
+      }
+      .page {
+        min-height: ${heightPt - 2 * marginPt}pt;
+        margin: 0 auto ${PREVIEW_GUTTER_PX}px;
+        padding: ${marginPt}pt;
+        background: ${background};
+      }
+    }
+  `;
+}
+
+const TONE_STYLES = Object.entries(printTones).map(
+  ([tone, { foreground, tint }]) => css`
+    .${tone} {
+      --tone: ${foreground};
+      --tint: ${tone === 'neutral' ? surface : tint};
+    }
+  `,
+);
+
+const TEXT_STYLES = css`
+  h1 {
+    font-size: 23px;
+    line-height: 1.2;
+    font-weight: 800;
+    letter-spacing: -0.4px;
+  }
+  h2 {
+    padding-bottom: 4px;
+    border-bottom: 1px solid ${text};
+    font-size: 13px;
+    font-weight: 700;
+    page-break-after: avoid;
+  }
+  section,
+  tr,
+  li,
+  svg,
+  .verdict,
+  .signature {
+    page-break-inside: avoid;
+  }
+  section.breakable {
+    page-break-inside: auto;
+  }
+  section > * + * {
+    margin-top: 7px;
+  }
+  section > h2 + table,
+  section > h2 + .figures {
+    margin-top: 0;
+  }
+  ul {
+    padding-left: 16px;
+  }
+  li + li {
+    margin-top: 3px;
+  }
+  p {
+    white-space: pre-line;
+  }
+  dt,
+  .note,
+  .label {
+    font-size: 10px;
+    color: ${textSecondary};
+  }
+  .toned {
+    color: var(--tone);
+    font-weight: 700;
+  }
+  svg {
+    display: block;
+  }
+`;
+
+const LAYOUT_STYLES = css`
+  .masthead {
+    display: flex;
+    align-items: center;
+    padding-bottom: 8px;
+    border-bottom: 2px solid ${text};
+  }
+  .masthead b {
+    margin: 0 10px 0 7px;
+    font-size: 16px;
+    font-weight: 800;
+    letter-spacing: -0.3px;
+    white-space: nowrap;
+  }
+  .masthead .kind {
+    flex: none;
+    padding-left: 10px;
+    border-left: 1px solid ${hairline};
+    font-size: 13px;
+  }
+  .masthead .note {
+    flex: 1;
+    margin-left: 24px;
+    text-align: right;
+  }
+  .running-header {
+    padding-bottom: 6px;
+    border-bottom: 1px solid ${hairline};
+  }
+  .disclaimer {
+    padding: 7px 10px;
+    background: ${surface};
+    page-break-inside: avoid;
+  }
+  .columns {
+    display: flex;
+    gap: 24px;
+    page-break-inside: avoid;
+  }
+  .columns > * {
+    flex: 1;
+    min-width: 0;
+  }
+  .fields {
+    display: grid;
+    grid-template-columns: repeat(4, 1fr);
+    gap: 8px 16px;
+  }
+  .fields dd {
+    font-weight: 600;
+  }
+  .fields.compact {
+    grid-template-columns: 1fr 1fr;
+    gap: 4px 16px;
+    font-size: 9.5px;
+    line-height: 1.25;
+  }
+  .fields.compact dt,
+  .fields.compact dd {
+    display: inline;
+    font-size: inherit;
+  }
+  .signature {
+    display: flex;
+    gap: 24px;
+    padding-top: 34px;
+  }
+  .signature > * {
+    flex: 1;
+    padding-top: 3px;
+    border-top: 1px solid ${text};
+  }
+  .signature > :first-child {
+    flex: 2;
+  }
+`;
+
+const RESULT_STYLES = css`
+  .verdict {
+    display: flex;
+    align-items: center;
+    gap: 24px;
+    padding: 14px 18px;
+    border-left: 6px solid var(--tone);
+    background: var(--tint);
+  }
+  .verdict .finding {
+    flex: 1;
+  }
+  .verdict .title {
+    font-size: 22px;
+    line-height: 1.2;
+    font-weight: 800;
+    letter-spacing: -0.3px;
+    color: var(--tone);
+  }
+  .verdict .advice {
+    margin: 2px 0 3px;
+    font-size: 13px;
+    font-weight: 700;
+  }
+  .verdict dl {
+    max-width: 45%;
+    text-align: right;
+  }
+  .verdict dt {
+    font-size: 11.5px;
+    color: inherit;
+  }
+  .verdict dd {
+    font-size: 38px;
+    line-height: 1.1;
+    font-weight: 800;
+    letter-spacing: -1px;
+  }
+  .verdict dd small {
+    font-size: 13px;
+  }
+  .figures {
+    display: grid;
+  }
+  .figures > div {
+    display: flex;
+    flex-direction: column;
+    justify-content: space-between;
+    padding: 7px 8px 6px 0;
+    border-bottom: 1px solid ${hairline};
+  }
+  .figures dd {
+    font-size: 18px;
+    line-height: 1.25;
+    font-weight: 700;
+    letter-spacing: -0.3px;
+  }
+  dd small {
+    font-size: 10px;
+    font-weight: 400;
+    letter-spacing: 0;
+  }
+  .bar {
+    display: block;
+    min-width: 90px;
+    height: 9px;
+    margin-top: 3px;
+    background: ${surface};
+  }
+  .bar > span {
+    display: block;
+    height: 100%;
+    background: var(--tone);
+  }
+  .legend {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 2px 16px;
+  }
+  .legend > span {
+    display: flex;
+    align-items: center;
+    gap: 5px;
+  }
+  .legend svg {
+    flex: none;
+  }
+`;
+
+const TABLE_STYLES = css`
+  table {
+    width: 100%;
+    border-collapse: collapse;
+    font-size: 10.5px;
+  }
+  th,
+  td {
+    padding: 3px 12px 3px 0;
+    border-bottom: 1px solid ${hairline};
+    text-align: left;
+    vertical-align: top;
+  }
+  th {
+    font-weight: 400;
+    color: ${textSecondary};
+    overflow-wrap: break-word;
+  }
+  thead th {
+    padding-top: 5px;
+    font-size: 10px;
+    vertical-align: bottom;
+  }
+  th:last-child,
+  td:last-child {
+    padding-right: 0;
+  }
+  .number {
+    text-align: right;
+  }
+  td.number,
+  td.label-cell {
+    white-space: nowrap;
+  }
+  tbody th {
+    width: 46%;
+  }
+`;
+
+export function createReportStyles(paper: Paper): Html {
+  return css`
+    ${[createPageStyles(paper), TONE_STYLES, TEXT_STYLES, LAYOUT_STYLES, RESULT_STYLES, TABLE_STYLES]}
+  `;
+}
