@@ -23,6 +23,7 @@ export function listStandardParameters(
   return parameters
     .filter(([name, levelDb]) => levelDb !== null || name === 'threshold')
     .map(([name, levelDb, unit]) => ({
+      name,
       label: t(`exposure:parameter.${name}`),
       value:
         levelDb === null ? t('exposure:parameter.noThreshold') : `${levelDb} ${t(`units.${unit}`)}`,

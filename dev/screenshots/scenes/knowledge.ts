@@ -1,0 +1,29 @@
+import type { Scene, Scenes } from '@dev/screenshots/scene';
+
+function createSearchScene(query: string): Scene {
+  return {
+    async prepare(app) {
+      await app.navigate('/knowledge');
+      await app.fill(app.t('knowledge:search'), query);
+    },
+  };
+}
+
+function createArticleScene(articleId: string): Scene {
+  return { isFullHeight: true, prepare: (app) => app.navigate(`/article/${articleId}`) };
+}
+
+export const scenes: Scenes = {
+  list: { prepare: (app) => app.navigate('/knowledge') },
+  topic: {
+    async prepare(app) {
+      await app.navigate('/knowledge');
+      await app.press(app.t('knowledge:tag.hvac'));
+    },
+  },
+  search: createSearchScene('NRR'),
+  'no-results': createSearchScene('xyzzy'),
+  'article-lists': createArticleScene('noise-terms'),
+  'article-table': createArticleScene('fan-duct-diffuser'),
+  'article-not-found': { prepare: (app) => app.navigate('/article/unknown') },
+};

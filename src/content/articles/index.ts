@@ -1,0 +1,4 @@
+/** One line per language. `require` defers evaluating a file until its language is read. */
+export const ARTICLE_LOADERS: Partial<Record<string, () => unknown>> = {
+  en: () => require('./en.json'),
+};

@@ -1,0 +1,34 @@
+import type { ASTNode } from 'react-native-markdown-display';
+
+import { Table } from '@/design-system/table';
+
+/** Keeps a column of short values wide enough for a number and its unit. */
+const MIN_COLUMN_LENGTH = 7;
+
+function getNodeText(node: ASTNode): string {
+  return node.type === 'text' ? node.content : node.children.map(getNodeText).join('');
+}
+
+/** A column's share of the width follows its longest word, so that no word is broken. */
+function getColumnFlex(cells: string[]): number {
+  const words = cells.flatMap((cell) => cell.split(' '));
+  return Math.max(MIN_COLUMN_LENGTH, ...words.map((word) => word.length));
+}
+
+/** Renders a Markdown `table` node, whose children are its head and its body. */
+export function ArticleTable({ node }: { node: ASTNode }) {
+  const allRows = node.children
+    .flatMap((rowGroup) => rowGroup.children)
+    .map((row) => row.children.map(getNodeText));
+  const [titles = [], ...rows] = allRows;
+
+  return (
+    <Table
+      columns={titles.map((title, columnIndex) => ({
+        title,
+        flex: getColumnFlex(allRows.map((cells) => cells[columnIndex] ?? '')),
+      }))}
+      rows={rows.map((cells, rowIndex) => ({ key: String(rowIndex), cells }))}
+    />
+  );
+}
