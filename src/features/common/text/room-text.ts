@@ -15,7 +15,11 @@ import {
   formatRoomTarget,
 } from './room-rating-text';
 
-function describeTarget(target: RoomTarget, bandLevelsDb: readonly number[], formatter: Formatter) {
+export function describeTarget(
+  target: RoomTarget,
+  bandLevelsDb: readonly number[],
+  formatter: Formatter,
+) {
   const comparison = compareWithTarget(target, bandLevelsDb);
   return {
     label: formatter.t('bands:target', { target: formatRoomTarget(target, formatter) }),
