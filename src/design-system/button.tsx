@@ -29,6 +29,9 @@ const LABEL_COLORS: Record<ButtonVariant, ForegroundColor> = {
   text: 'primary',
 };
 
+/** A third of a 320 dp row holds one word only up to this scale. */
+const MAX_COMPACT_FONT_SCALE = 1.2;
+
 export function Button({
   label,
   onPress,
@@ -68,6 +71,7 @@ export function Button({
         variant={isText ? 'label' : 'bodyStrong'}
         color={color}
         align="center"
+        maxFontSizeMultiplier={iconPosition === 'top' ? MAX_COMPACT_FONT_SCALE : undefined}
         style={styles.label}
       >
         {label}

@@ -10,6 +10,8 @@ import { sizes, spacing } from './tokens';
 type HeaderProps = {
   title: string;
   caption?: string;
+  /** 1 where the screen must not scroll. */
+  maxTitleLineCount?: number;
   onBack?: PressHandler;
   /** `close` where leaving cancels a mode or a form. */
   backIcon?: 'back' | 'close';
@@ -24,7 +26,14 @@ type HeaderProps = {
 /** The header does not scroll, so its text scales less and leaves room for the content. */
 const MAX_FONT_SCALE = 1.3;
 
-export function Header({ title, caption, onBack, backIcon = 'back', action }: HeaderProps) {
+export function Header({
+  title,
+  caption,
+  maxTitleLineCount = 2,
+  onBack,
+  backIcon = 'back',
+  action,
+}: HeaderProps) {
   const { t } = useTranslation('common');
   const sideStyle = onBack || action ? styles.buttonSlot : styles.emptySlot;
 
@@ -38,7 +47,7 @@ export function Header({ title, caption, onBack, backIcon = 'back', action }: He
           role="heading"
           variant={onBack || caption ? 'heading' : 'title'}
           align="center"
-          numberOfLines={2}
+          numberOfLines={maxTitleLineCount}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {title}

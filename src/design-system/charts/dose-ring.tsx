@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 
+import { AppPressable, type PressHandler } from '../app-pressable';
 import { AppText } from '../app-text';
 import { colors, tones, type Tone } from '../tokens';
 
@@ -16,11 +17,13 @@ type DoseRingProps = {
   value: string;
   label: string;
   tone?: Tone;
+  /** Opens an explanation. */
+  onPress: PressHandler;
 };
 
-export function DoseRing({ percent, value, label, tone = 'primary' }: DoseRingProps) {
+export function DoseRing({ percent, value, label, tone = 'primary', onPress }: DoseRingProps) {
   return (
-    <View accessible aria-label={`${label} ${value}`}>
+    <AppPressable accessibilityLabel={`${label} ${value}`} onPress={onPress}>
       <CircularProgress
         size={SIZE}
         width={STROKE_WIDTH}
@@ -49,7 +52,7 @@ export function DoseRing({ percent, value, label, tone = 'primary' }: DoseRingPr
           {label}
         </AppText>
       </View>
-    </View>
+    </AppPressable>
   );
 }
 

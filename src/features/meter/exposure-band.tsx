@@ -1,5 +1,8 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
+import type { LiveState } from '@/application/recording/measurement';
 import { AppText } from '@/design-system/app-text';
 import { Band } from '@/design-system/band';
 import { DoseRing } from '@/design-system/charts/dose-ring';
@@ -10,15 +13,27 @@ import { useApplication } from '@/features/common/application-context';
 import { describeCalibration } from '@/features/common/text/calibration-text';
 import { useFocusedStore } from '@/features/common/use-focused-store';
 import { useFormatter } from '@/features/common/use-formatter';
+import { TermSheet } from '@/features/knowledge/term-sheet';
 
 import { LiveFigure } from './live-figure';
 
 function LiveDoseRing() {
   const { liveStore } = useApplication().recorder;
   const { t, formatPct } = useFormatter();
-  const dosePct = useFocusedStore(liveStore, ({ summary }) => summary?.dosePct ?? 0);
+  const [isExplained, setIsExplained] = useState(false);
+  const dose = useFocusedStore(
+    liveStore,
+    useShallow(({ summary }: LiveState) => {
+      const dosePct = summary?.dosePct ?? 0;
+      return { value: formatPct(dosePct), percent: Math.ceil(dosePct) };
+    }),
+  );
+
   return (
-    <DoseRing percent={dosePct} value={formatPct(dosePct)} label={t('exposure:figure.dose')} />
+    <>
+      <DoseRing {...dose} label={t('exposure:figure.dose')} onPress={() => setIsExplained(true)} />
+      {isExplained && <TermSheet term="dose" onClose={() => setIsExplained(false)} />}
+    </>
   );
 }
 

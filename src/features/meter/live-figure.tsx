@@ -1,20 +1,27 @@
-import type { LiveStore } from '@/application/recording/measurement';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { LiveState, LiveStore } from '@/application/recording/measurement';
 import type { SessionHeader } from '@/domain/session/session';
-import { FigureMetric } from '@/features/common/figure-metric';
-import type { FigureId } from '@/features/common/text/figures';
+import { ExplainedMetric } from '@/features/common/figure-metric';
+import { type FigureId, getFigure } from '@/features/common/text/figures';
 import { useFocusedStore } from '@/features/common/use-focused-store';
+import { useFormatter } from '@/features/common/use-formatter';
 
 export type LiveSource = {
   liveStore: LiveStore;
   rules: Pick<SessionHeader, 'standardId' | 'doseThreshold' | 'shiftHours'>;
 };
 
-export function LiveFigure({
-  id,
-  liveStore,
-  rules,
-  hasUnit,
-}: LiveSource & { id: FigureId; hasUnit?: boolean }) {
-  const summary = useFocusedStore(liveStore, (state) => state.summary);
-  return <FigureMetric id={id} result={summary && { ...rules, ...summary }} hasUnit={hasUnit} />;
+type LiveFigureProps = LiveSource & { id: FigureId; hasUnit?: boolean };
+
+/** Renders only when its formatted text changes. */
+export function LiveFigure({ id, liveStore, rules, hasUnit = true }: LiveFigureProps) {
+  const formatter = useFormatter();
+  const { unit, ...figure } = useFocusedStore(
+    liveStore,
+    useShallow(({ summary }: LiveState) =>
+      getFigure(id, summary && { ...rules, ...summary }, formatter),
+    ),
+  );
+  return <ExplainedMetric id={id} {...figure} unit={hasUnit ? unit : undefined} />;
 }

@@ -18,6 +18,7 @@ export function MeterScreen() {
     <>
       {session ? (
         <RecordingView
+          key={session.id}
           session={session}
           pauseReason={pauseReason}
           onMark={() => setNewMark(recorder.addMark())}

@@ -4,6 +4,7 @@ import { useIsStacked } from '@/design-system/use-is-stacked';
 import { useApplication } from '@/features/common/application-context';
 import { useFormatter } from '@/features/common/use-formatter';
 
+import { useResumeRecording } from './use-resume-recording';
 import { useStopRecording } from './use-stop-recording';
 
 type RecordingControlsProps = { isPaused: boolean; onMark: () => void };
@@ -12,7 +13,7 @@ export function RecordingControls({ isPaused, onMark }: RecordingControlsProps) 
   const { recorder } = useApplication();
   const { t } = useFormatter();
   const stopRecording = useStopRecording();
-  const resumeRecording = recorder.resume;
+  const resumeRecording = useResumeRecording();
   const iconPosition = useIsStacked() ? 'top' : 'start';
 
   return (

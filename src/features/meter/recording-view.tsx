@@ -1,19 +1,23 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { PauseReason } from '@/application/recording/recorder';
 import { Gutter } from '@/design-system/gutter';
 import { Header } from '@/design-system/header';
 import { Screen } from '@/design-system/screen';
+import { SegmentedControl } from '@/design-system/segmented-control';
 import { StickyActionBar } from '@/design-system/sticky-action-bar';
 import { spacing } from '@/design-system/tokens';
 import { getStandard } from '@/domain/exposure/standard';
 import type { OpenSession } from '@/domain/session/session';
 import { useApplication } from '@/features/common/application-context';
 import { useFormatter } from '@/features/common/use-formatter';
+import { SaveErrorBanner } from '@/features/storage/save-error-banner';
 
 import { DisclaimerFooter } from './disclaimer-footer';
 import { ExposureBand } from './exposure-band';
+import { LiveBandChart, RatingBand } from './live-bands';
 import { RecordingControls } from './recording-controls';
 import { RecordingHero } from './recording-hero';
 import { RollingChart } from './rolling-chart';
@@ -28,6 +32,7 @@ export function RecordingView({ session, pauseReason, onMark }: RecordingViewPro
   const { liveStore } = useApplication().recorder;
   const { t, formatNumber } = useFormatter();
   const { citation } = getStandard(session.standardId);
+  const [chart, setChart] = useState<'level' | 'bands'>('level');
 
   return (
     <Screen
@@ -35,6 +40,7 @@ export function RecordingView({ session, pauseReason, onMark }: RecordingViewPro
       header={
         <Header
           title={session.name}
+          maxTitleLineCount={1}
           caption={t('meter:caption', { citation, shiftHours: formatNumber(session.shiftHours) })}
           action={{
             icon: 'standard',
@@ -51,10 +57,30 @@ export function RecordingView({ session, pauseReason, onMark }: RecordingViewPro
       }
     >
       <Gutter style={styles.readings}>
+        <SaveErrorBanner />
         <RecordingHero session={session} pauseReason={pauseReason} />
-        <RollingChart liveStore={liveStore} standardId={session.standardId} />
+        {chart === 'level' ? (
+          <RollingChart liveStore={liveStore} standardId={session.standardId} />
+        ) : (
+          <LiveBandChart target={session.roomTarget} />
+        )}
+        {session.hasOctaveBands && (
+          <SegmentedControl
+            accessibilityLabel={t('meter:chart.switch')}
+            options={[
+              { value: 'level', label: t('meter:chart.lastMinute') },
+              { value: 'bands', label: t('bands:title') },
+            ]}
+            value={chart}
+            onChange={setChart}
+          />
+        )}
       </Gutter>
-      <ExposureBand session={session} />
+      {chart === 'level' ? (
+        <ExposureBand session={session} />
+      ) : (
+        <RatingBand target={session.roomTarget} />
+      )}
     </Screen>
   );
 }

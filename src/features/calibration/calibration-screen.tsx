@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import { useStore } from 'zustand';
+
+import { Header } from '@/design-system/header';
+import { Screen } from '@/design-system/screen';
+import { StateView } from '@/design-system/state-view';
+import { useApplication, useSettings } from '@/features/common/application-context';
+import { goBack } from '@/features/common/go-back';
+import { useFormatter } from '@/features/common/use-formatter';
+
+import { CalibrationForm } from './calibration-form';
+
+export function CalibrationScreen() {
+  const application = useApplication();
+  const { t, formatDate, formatSignedDb } = useFormatter();
+  const { deviceReferenceDb } = useSettings();
+  const { calibration } = useStore(application.calibration.store);
+  const isRecording = useStore(application.recorder.store, ({ session }) => session !== null);
+
+  const caption = calibration
+    ? t('calibration:current', {
+        offsetDb: formatSignedDb(calibration.offsetDb),
+        date: formatDate(
+          Date.parse(calibration.createdAt),
+          application.services.clock.getUtcOffsetMin(),
+        ),
+      })
+    : t('exposure:calibration.none');
+  const header = <Header title={t('calibration:title')} caption={caption} onBack={goBack} />;
+
+  if (isRecording) {
+    return (
+      <Screen header={header}>
+        <StateView
+          icon="calibration"
+          title={t('calibration:recording.title')}
+          message={t('calibration:recording.message')}
+          action={{
+            label: t('calibration:recording.action'),
+            onPress: () => router.dismissTo('/meter'),
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  // A reset or a new device reference invalidates what was typed and held, so the form restarts.
+  const formKey = `${calibration?.id}:${deviceReferenceDb}`;
+  return <CalibrationForm key={formKey} header={header} calibration={calibration} />;
+}

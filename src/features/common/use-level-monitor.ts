@@ -1,0 +1,58 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo } from 'react';
+
+import type { MeasurementRules } from '@/application/recording/measurement';
+
+import { useApplication, useSettings } from './application-context';
+import { useFocusedStore } from './use-focused-store';
+
+/** The monitor shows no shift figures, so this value has no visible effect. */
+const SHIFT_HOURS = 8;
+
+/**
+ * Runs the level monitor against the default standard while the calling component is mounted on
+ * the showing screen and the app is in the foreground.
+ */
+export function useLevelMonitor(calibrationOffsetDb: number) {
+  const { levelMonitor, services } = useApplication();
+  const settings = useSettings();
+  const isFocused = useIsFocused();
+  const { isRunning, failure } = useFocusedStore(levelMonitor.store, (state) => state);
+
+  const rules = useMemo<MeasurementRules>(
+    () => ({
+      ...settings,
+      standardId: settings.defaultStandardId,
+      shiftHours: SHIFT_HOURS,
+      calibrationOffsetDb,
+    }),
+    [settings, calibrationOffsetDb],
+  );
+
+  // Unlike focus events, effects run every cleanup first, so the screen that is left cannot stop
+  // the monitor that the next screen has started.
+  useEffect(() => {
+    if (!isFocused) return;
+    let isCurrent = true;
+    void levelMonitor.start(rules);
+    const unsubscribe = services.device.subscribeToVisibility(async (visibility) => {
+      // Without permission a restart would open the system dialog, whose closing is a return too.
+      const canStart = visibility === 'foreground' && (await services.levelSource.hasPermission());
+      const isStopped = !levelMonitor.store.getState().isRunning;
+      if (canStart && isStopped && isCurrent) void levelMonitor.start(rules);
+    });
+    return () => {
+      isCurrent = false;
+      unsubscribe();
+      levelMonitor.stop();
+    };
+  }, [isFocused, rules, levelMonitor, services]);
+
+  return {
+    liveStore: levelMonitor.liveStore,
+    rules,
+    isRunning,
+    failure: failure === 'background' ? null : failure,
+    restart: () => levelMonitor.start(rules),
+  };
+}

@@ -1,0 +1,46 @@
+import { useStore } from 'zustand';
+
+import { Hero } from '@/design-system/hero';
+import { Note } from '@/design-system/note';
+import { getStandard } from '@/domain/exposure/standard';
+import { useApplication } from '@/features/common/application-context';
+import { MonitorFailureBanner } from '@/features/common/monitor-failure-banner';
+import { describeCalibration } from '@/features/common/text/calibration-text';
+import { useFocusedStore } from '@/features/common/use-focused-store';
+import { useFormatter } from '@/features/common/use-formatter';
+import { useLevelMonitor } from '@/features/common/use-level-monitor';
+
+import { LevelFigures } from './level-figures';
+import { LevelReadout } from './level-readout';
+import { getLevelStatus, LEVEL_STATUS_TONES } from './level-status';
+import { RollingChart } from './rolling-chart';
+
+/** Holds the microphone for as long as it is mounted, and stores nothing. */
+export function QuickCheck() {
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const { calibration } = useStore(useApplication().calibration.store);
+  const calibrationOffsetDb = calibration?.offsetDb ?? 0;
+  const { liveStore, rules, failure, restart } = useLevelMonitor(calibrationOffsetDb);
+  const status = useFocusedStore(liveStore, ({ level }) => getLevelStatus(level));
+  if (failure) return <MonitorFailureBanner failure={failure} onRetry={restart} />;
+
+  // Green means "No action" elsewhere, which a few unsaved seconds cannot establish.
+  const tone = status === 'ok' ? 'primary' : LEVEL_STATUS_TONES[status];
+  const calibratedAt = calibration?.createdAt ?? null;
+
+  return (
+    <>
+      <Hero
+        tone={tone}
+        caption={t(`meter:levelStatus.${status}`)}
+        trailingText={describeCalibration({ calibratedAt, calibrationOffsetDb }, formatter)}
+        footer={<LevelFigures liveStore={liveStore} rules={rules} />}
+      >
+        <LevelReadout liveStore={liveStore} standard={getStandard(rules.standardId)} tone={tone} />
+      </Hero>
+      <RollingChart liveStore={liveStore} standardId={rules.standardId} />
+      <Note text={t('meter:quickCheck.note')} />
+    </>
+  );
+}
