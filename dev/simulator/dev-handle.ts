@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import type { Launcher } from '@/features/shell/launcher';
+import { addScriptedSession, type SessionScript } from '@dev/sample-data/add-scripted-session';
 import { loadSampleSessions } from '@dev/sample-data/sample-sessions';
 
 import { getOpenApplication } from './get-open-application';
@@ -23,6 +24,7 @@ export function createDevHandle(launcher: Launcher, simulator: Simulator) {
     simulator,
     router,
     getApplication,
+    addSession: (script: SessionScript) => addScriptedSession(getApplication(), script),
     loadSampleData: () => loadSampleSessions(getApplication()),
   };
 }

@@ -5,22 +5,39 @@ import { useApplication } from '@/features/common/application-context';
 import { useFormatter } from '@/features/common/use-formatter';
 import { useSave } from '@/features/common/use-save';
 
+type DeletableSession = Pick<Session, 'id' | 'name'>;
+
 /** Returns a function that asks for confirmation and resolves to whether the session is deleted. */
-export function useDeleteSession(): (session: Pick<Session, 'id' | 'name'>) => Promise<boolean> {
-  const { library } = useApplication();
+export function useDeleteSession(): (session: DeletableSession) => Promise<boolean> {
+  const { library, assessments } = useApplication();
   const { t } = useFormatter();
   const confirm = useConfirm();
   const save = useSave();
   const showToast = useToast();
 
-  return async function deleteSession({ id, name }) {
-    const isConfirmed = await confirm({
+  async function confirmDeletion({ id, name }: DeletableSession): Promise<boolean> {
+    const dependents = await assessments.listAssessmentsUsingSession(id);
+    const paragraphs: string[] = [t('detail:delete.message', { name })];
+    if (dependents.length > 0) {
+      const names = dependents.map((assessment) => `“${assessment.name}”`).join(', ');
+      paragraphs.push(t('detail:delete.usedBy', { count: dependents.length, names }));
+    }
+    return confirm({
       title: t('detail:delete.title'),
-      message: t('detail:delete.message', { name }),
+      message: paragraphs.join('\n\n'),
       confirmLabel: t('delete'),
       isDestructive: true,
     });
-    const isDeleted = isConfirmed && (await save(() => library.deleteSession(id)));
+  }
+
+  return async function deleteSession(session) {
+    let isConfirmed = false;
+    // The assessment query can fail like the delete. A retry does not repeat an answered question.
+    const hasSucceeded = await save(async () => {
+      isConfirmed ||= await confirmDeletion(session);
+      if (isConfirmed) await library.deleteSession(session.id);
+    });
+    const isDeleted = hasSucceeded && isConfirmed;
     if (isDeleted) showToast(t('detail:delete.done'));
     return isDeleted;
   };

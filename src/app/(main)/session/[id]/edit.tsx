@@ -1,0 +1,1 @@
+export { EditScreen as default } from '@/features/detail/edit-screen';

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+
+import { Button } from '@/design-system/button';
+import { Header } from '@/design-system/header';
+import { Note } from '@/design-system/note';
+import { Screen } from '@/design-system/screen';
+import { Section } from '@/design-system/section';
+import { StickyActionBar } from '@/design-system/sticky-action-bar';
+import { useToast } from '@/design-system/use-toast';
+import type { Session } from '@/domain/session/session';
+import { sessionFormSchema } from '@/domain/session/session-form';
+import { useApplication } from '@/features/common/application-context';
+import { goBack } from '@/features/common/go-back';
+import { SessionRoute } from '@/features/common/session-route';
+import { useDiscardGuard } from '@/features/common/use-discard-guard';
+import { useForm } from '@/features/common/use-form';
+import { useFormatter } from '@/features/common/use-formatter';
+import { useSave } from '@/features/common/use-save';
+import { RoomTargetRow } from '@/features/setup/room-target-row';
+import { SessionFields } from '@/features/setup/session-fields';
+import { SessionFormError } from '@/features/setup/session-form-error';
+import { toSessionFormInput } from '@/features/setup/session-form-input';
+
+import { describeShiftChange } from './shift-change-text';
+
+export function EditScreen() {
+  const { t } = useFormatter();
+  return (
+    <SessionRoute title={t('detail:edit.title')}>
+      {(session) => <EditForm session={session} />}
+    </SessionRoute>
+  );
+}
+
+function EditForm({ session }: { session: Session }) {
+  const { library } = useApplication();
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const save = useSave();
+  const showToast = useToast();
+  const form = useForm(sessionFormSchema, toSessionFormInput(session, formatter));
+  const [roomTarget, setRoomTarget] = useState(session.roomTarget);
+  const hasNewTarget =
+    roomTarget?.scale !== session.roomTarget?.scale ||
+    roomTarget?.value !== session.roomTarget?.value;
+  const allowLeaving = useDiscardGuard(form.hasChanges || hasNewTarget);
+  const shiftChange = describeShiftChange(session, form.input.shiftHours, formatter);
+
+  async function saveMetadata(): Promise<void> {
+    const values = form.submit();
+    if (values === null) return;
+    if (!(await save(() => library.updateMetadata(session, { ...values, roomTarget })))) return;
+    allowLeaving();
+    goBack();
+    showToast(t('detail:edit.saved'));
+  }
+
+  return (
+    <Screen
+      header={<Header title={t('detail:edit.title')} backIcon="close" onBack={goBack} />}
+      footer={
+        <StickyActionBar>
+          <SessionFormError form={form} />
+          {shiftChange && <Note {...shiftChange} maxFontSizeMultiplier={1.3} />}
+          <Button label={t('save')} onPress={saveMetadata} />
+        </StickyActionBar>
+      }
+    >
+      <SessionFields form={form}>
+        {session.hasOctaveBands && (
+          <Section>
+            <RoomTargetRow value={roomTarget} onSelect={setRoomTarget} />
+          </Section>
+        )}
+      </SessionFields>
+    </Screen>
+  );
+}
