@@ -1,7 +1,5 @@
 import { roundDb } from '@/domain/acoustics/decibels';
-import { calculateAllowedTimeSec } from '@/domain/exposure/dose';
 import { isTooShortForTwa } from '@/domain/exposure/shift-exposure';
-import { getStandard } from '@/domain/exposure/standard';
 import { classifyChange } from '@/domain/room-rating/band-changes';
 import type { Session } from '@/domain/session/session';
 
@@ -52,22 +50,16 @@ export type LeqChange = {
   /** After minus before: negative when it became quieter. */
   changeDb: number;
   isClear: boolean;
-  /** Null unless the levels are comparable and one standard, so one exchange rate, applies. */
-  allowedTime: { beforeSec: number; afterSec: number } | null;
+  /** The levels are comparable, and one standard, so one exchange rate, applies to both. */
+  hasComparableAllowedTime: boolean;
 };
 
 export function calculateLeqChange(before: Session, after: Session): LeqChange {
   const changeDb = roundDb(after.leqDb - before.leqDb);
-  const standard = getStandard(before.standardId);
-  const hasAllowedTime = areLevelsComparable([before, after]) && after.standardId === standard.id;
   return {
     changeDb,
     isClear: classifyChange(changeDb) !== 'noClearDifference',
-    allowedTime: hasAllowedTime
-      ? {
-          beforeSec: calculateAllowedTimeSec(before.leqDb, standard),
-          afterSec: calculateAllowedTimeSec(after.leqDb, standard),
-        }
-      : null,
+    hasComparableAllowedTime:
+      areLevelsComparable([before, after]) && before.standardId === after.standardId,
   };
 }

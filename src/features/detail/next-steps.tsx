@@ -6,8 +6,10 @@ import { Gutter } from '@/design-system/gutter';
 import { MenuRow } from '@/design-system/menu-row';
 import { Section } from '@/design-system/section';
 import { spacing } from '@/design-system/tokens';
+import { getSessionNoise } from '@/domain/protector/protector-noise';
 import type { Session } from '@/domain/session/session';
 import { useFormatter } from '@/features/common/use-formatter';
+import { ProtectorRow } from '@/features/protector/protector-row';
 
 export function NextSteps({ session, steps }: { session: Session; steps: readonly string[] }) {
   const { t } = useFormatter();
@@ -23,6 +25,7 @@ export function NextSteps({ session, steps }: { session: Session; steps: readonl
         caption={t('detail:allStandards.caption')}
         onPress={() => router.push(`/session/${session.id}/standards`)}
       />
+      <ProtectorRow owner={{ type: 'session', id: session.id }} noise={getSessionNoise(session)} />
     </Section>
   );
 }

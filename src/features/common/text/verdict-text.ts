@@ -56,16 +56,21 @@ function listDuties(result: JudgedResult, standard: Standard, t: Translate): str
   ].filter((duty) => duty !== null);
 }
 
+/** What limits a result under every standard. */
+export function listLimitations(result: JudgedResult, t: Translate): string[] {
+  return [
+    isTooShortForTwa(result.durationSec)
+      ? t('exposure:reason.tooShort', { minDurationSec: MIN_TWA_DURATION_SEC })
+      : null,
+    result.overloadSec > 0 ? t('exposure:reason.overload') : null,
+  ].filter((limitation) => limitation !== null);
+}
+
 function listReasons(result: JudgedResult, standard: Standard, t: Translate): string[] {
-  const reasons = [
-    findVerdictReason(result, standard),
-    isTooShortForTwa(result.durationSec) ? ('tooShort' as const) : null,
-    result.overloadSec > 0 ? ('overload' as const) : null,
-  ];
-  const replace = { ...standard, minDurationSec: MIN_TWA_DURATION_SEC };
-  return reasons
-    .filter((reason) => reason !== null)
-    .map((reason) => t(`exposure:reason.${reason}`, { replace }));
+  const reason = findVerdictReason(result, standard);
+  const limitations = listLimitations(result, t);
+  if (reason === null) return limitations;
+  return [t(`exposure:reason.${reason}`, { replace: standard }), ...limitations];
 }
 
 export function describeVerdict(

@@ -1,0 +1,1 @@
+export { ComparisonReportScreen as default } from '@/features/compare/comparison-report-screen';

@@ -1,0 +1,1 @@
+export { SessionProtectorScreen as default } from '@/features/protector/session-protector-screen';

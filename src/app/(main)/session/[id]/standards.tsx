@@ -1,0 +1,1 @@
+export { EveryStandardScreen as default } from '@/features/compare/every-standard-screen';
