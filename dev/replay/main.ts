@@ -4,6 +4,7 @@ import { EVENT_TYPES } from '@/domain/session/session-event';
 
 import { replayFile } from './replay-file';
 import { parseReplayOptions } from './replay-options';
+import { writeExports } from './write-exports';
 
 function getRoomRatings({ octaveBandLevelsDb }: Session) {
   if (octaveBandLevelsDb === null) return {};
@@ -13,7 +14,10 @@ function getRoomRatings({ octaveBandLevelsDb }: Session) {
 }
 
 async function runReplay(args: string[]): Promise<void> {
-  const { application, session } = await replayFile(parseReplayOptions(args));
+  const options = parseReplayOptions(args);
+  const { application, session } = await replayFile(options);
+  const outputDirectory = options['output-directory'];
+  if (outputDirectory !== undefined) await writeExports(application, session, outputDirectory);
   const events = await application.library.listEvents(session.id, EVENT_TYPES);
   console.log(JSON.stringify({ session: { ...session, ...getRoomRatings(session) }, events }));
 }

@@ -21,6 +21,7 @@ const OPTIONS = {
   'octave-bands': { type: 'boolean', default: false },
   name: { type: 'string', default: 'Replay' },
   notes: { type: 'string', default: '' },
+  'output-directory': { type: 'string' },
 } as const;
 
 const optionsSchema = z.object({
@@ -32,6 +33,7 @@ const optionsSchema = z.object({
   'octave-bands': z.boolean(),
   name: nameFieldSchema,
   notes: optionalTextFieldSchema,
+  'output-directory': z.string().min(1).optional(),
 });
 
 export type ReplayOptions = z.output<typeof optionsSchema> & { filePath: string };

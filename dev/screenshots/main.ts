@@ -8,6 +8,7 @@ import { LANGUAGES } from '@/domain/language';
 import { launchChromium } from '@dev/browser/launch-chromium';
 import { exportWebBuild, REPOSITORY_DIRECTORY, serveWebBuild } from '@dev/browser/web-build';
 
+import { captureReports } from './capture-reports';
 import { captureScene, PHONES } from './capture-scene';
 import { loadScenes } from './scene';
 
@@ -17,6 +18,7 @@ const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
 const optionsSchema = z.object({
   language: z.enum(LANGUAGES).default('en'),
   only: z.array(z.string()).default(['']),
+  pdf: z.boolean().default(false),
   size: z.enum(PHONES.map(({ width }) => String(width))).optional(),
   'skip-build': z.boolean().default(false),
 });
@@ -26,6 +28,7 @@ function parseOptions() {
     options: {
       language: { type: 'string' },
       only: { type: 'string', multiple: true },
+      pdf: { type: 'boolean' },
       size: { type: 'string' },
       'skip-build': { type: 'boolean' },
     },
@@ -40,16 +43,16 @@ function reportFailure(context: string, error: unknown): void {
   process.exitCode = 1;
 }
 
-async function captureScreenshots(): Promise<void> {
-  const { language, only, size, 'skip-build': shouldSkipBuild } = parseOptions();
+async function captureScreenshots(
+  { language, only, size, 'skip-build': shouldSkipBuild }: z.infer<typeof optionsSchema>,
+  outputDirectory: string,
+): Promise<void> {
   const phones = PHONES.filter(({ width }) => size === undefined || size === String(width));
   const pendingScenes = await loadScenes(only);
   if (pendingScenes.length === 0)
     throw new Error(`No scene name starts with ${only.join(' or ')}.`);
 
   if (!shouldSkipBuild) await exportWebBuild();
-  const outputDirectory = path.join(OUTPUT_DIRECTORY, language);
-  await mkdir(outputDirectory, { recursive: true });
   const server = await serveWebBuild();
   try {
     await using browser = await launchChromium();
@@ -65,4 +68,15 @@ async function captureScreenshots(): Promise<void> {
   }
 }
 
-captureScreenshots().catch((error: unknown) => reportFailure('screenshots', error));
+/** `--pdf` writes the sample reports in place of the screens. */
+async function runCapture(): Promise<void> {
+  const options = parseOptions();
+  const outputDirectory = path.join(OUTPUT_DIRECTORY, options.language);
+  await mkdir(outputDirectory, { recursive: true });
+  if (!options.pdf) return captureScreenshots(options, outputDirectory);
+
+  await using browser = await launchChromium();
+  await captureReports(browser, options.language, outputDirectory);
+}
+
+runCapture().catch((error: unknown) => reportFailure('screenshots', error));

@@ -56,6 +56,12 @@ export type EventRepository = {
     types: readonly EventType[],
     page?: Page,
   ) => Promise<SessionEvent[]>;
+  /** The `limit` events with the highest levels, the longest first among equals. */
+  listSevereEvents: (
+    sessionId: string,
+    types: readonly EventType[],
+    limit: number,
+  ) => Promise<SessionEvent[]>;
   countEvents: (sessionId: string) => Promise<Partial<Record<EventType, number>>>;
 };
 

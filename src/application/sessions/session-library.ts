@@ -76,6 +76,8 @@ export function createSessionLibrary({
       getStorage(sessionId).samples.getLevelHistogram(sessionId),
     listEvents: (sessionId: string, types: readonly EventType[], page?: Page) =>
       getStorage(sessionId).events.listEvents(sessionId, types, page),
+    listSevereEvents: (sessionId: string, types: readonly EventType[], limit: number) =>
+      getStorage(sessionId).events.listSevereEvents(sessionId, types, limit),
     countEvents: (sessionId: string) => getStorage(sessionId).events.countEvents(sessionId),
     addSession,
     updateMetadata: (session: Session, metadata: SessionMetadata) =>

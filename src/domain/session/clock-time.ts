@@ -18,13 +18,24 @@ export function createSessionClock(
   events: readonly SessionEvent[],
 ): SessionClock {
   const startEpochMs = Date.parse(session.startedAt);
-  const pauses = events.filter((event) => event.type === 'pause');
+  const pauses = events.filter(({ type }) => type === 'pause').sort((a, b) => a.startT - b.startT);
+  let totalPausedSec = 0;
+  const cumulativePausedSec = pauses.map(({ pauseSec }) => (totalPausedSec += pauseSec ?? 0));
+
+  /** A binary search, because an export maps every sample of a session. */
+  function countPausesUpTo(t: number): number {
+    let low = 0;
+    let high = pauses.length;
+    while (low < high) {
+      const middle = Math.floor((low + high) / 2);
+      if ((pauses[middle]?.startT ?? Infinity) <= t) low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  }
 
   function getEpochMs(t: number, lastPauseT: number): number {
-    const pausedSec = pauses.reduce(
-      (sum, pause) => (pause.startT <= lastPauseT ? sum + (pause.pauseSec ?? 0) : sum),
-      0,
-    );
+    const pausedSec = cumulativePausedSec[countPausesUpTo(lastPauseT) - 1] ?? 0;
     return startEpochMs + (t + pausedSec) * 1000;
   }
 

@@ -16,15 +16,40 @@ function keepFilledRows(rows: (Omit<FactRow, 'value'> & { value: string | null }
   return rows.flatMap(({ value, ...row }) => (value === null ? [] : [{ ...row, value }]));
 }
 
-/** The figures that the hero and the metrics above the timeline leave out. */
-export function listMeasurementRows(
-  { session, pelDosePct }: SessionDetail,
-  formatter: Formatter,
-): FactRow[] {
+function qualifyLabel(label: string, { overloadSec }: Session, { t }: Formatter): string {
+  return overloadSec > 0 ? t('exposure:atLeast', { label }) : label;
+}
+
+/** The value is null unless the standard is OSHA and the session is long enough to project. */
+export function getPelDoseRow({ session, pelDosePct }: SessionDetail, formatter: Formatter) {
   const { t, formatPct } = formatter;
-  const { durationSec, shiftHours, overloadSec } = session;
-  const qualifyLabel = (label: string) =>
-    overloadSec > 0 ? t('exposure:atLeast', { label }) : label;
+  const { durationSec, shiftHours } = session;
+  return {
+    label: qualifyLabel(t('exposure:figure.pelDose'), session, formatter),
+    value:
+      pelDosePct === null || isTooShortForTwa(durationSec)
+        ? null
+        : t('detail:measurement.perShift', {
+            dose: formatPct(projectDosePct(pelDosePct, durationSec, shiftHours)),
+          }),
+  };
+}
+
+export function describeTimeRange(
+  { startedAt, endedAt, utcOffsetMin }: Session,
+  { t, formatTime, formatUtcOffset }: Formatter,
+): string {
+  return t('detail:metadata.timeRange', {
+    startTime: formatTime(Date.parse(startedAt), utcOffsetMin),
+    endTime: formatTime(Date.parse(endedAt), utcOffsetMin),
+    utcOffset: formatUtcOffset(utcOffsetMin),
+  });
+}
+
+/** The figures that the hero and the metrics above the timeline leave out. */
+export function listMeasurementRows(detail: SessionDetail, formatter: Formatter): FactRow[] {
+  const { session } = detail;
+  const { t, formatPct } = formatter;
   const createFigureRow = (id: FigureId) => {
     const { label, value, unit } = getFigure(id, session, formatter);
     return { label, value: unit ? `${value} ${unit}` : value };
@@ -34,21 +59,16 @@ export function listMeasurementRows(
     createFigureRow('duration'),
     createFigureRow('min'),
     createFigureRow('lceq'),
-    { label: qualifyLabel(t('detail:measurement.dose')), value: formatPct(session.dosePct) },
     {
-      label: qualifyLabel(t('exposure:figure.pelDose')),
-      value:
-        pelDosePct === null || isTooShortForTwa(durationSec)
-          ? null
-          : t('detail:measurement.perShift', {
-              dose: formatPct(projectDosePct(pelDosePct, durationSec, shiftHours)),
-            }),
+      label: qualifyLabel(t('detail:measurement.dose'), session, formatter),
+      value: formatPct(session.dosePct),
     },
+    getPelDoseRow(detail, formatter),
   ]);
 }
 
 export function listMetadataRows(session: Session, formatter: Formatter): FactRow[] {
-  const { t, formatDate, formatTime, formatUtcOffset } = formatter;
+  const { t, formatDate } = formatter;
   const { utcOffsetMin } = session;
   const startEpochMs = Date.parse(session.startedAt);
   const createFieldRow = (
@@ -61,14 +81,7 @@ export function listMetadataRows(session: Session, formatter: Formatter): FactRo
   return keepFilledRows([
     ...(['name', 'client', 'site', 'room', 'machine', 'notes'] as const).map(createFieldRow),
     { label: t('detail:metadata.date'), value: formatDate(startEpochMs, utcOffsetMin) },
-    {
-      label: t('detail:metadata.time'),
-      value: t('detail:metadata.timeRange', {
-        startTime: formatTime(startEpochMs, utcOffsetMin),
-        endTime: formatTime(Date.parse(session.endedAt), utcOffsetMin),
-        utcOffset: formatUtcOffset(utcOffsetMin),
-      }),
-    },
+    { label: t('detail:metadata.time'), value: describeTimeRange(session, formatter) },
     { label: t('exposure:parameter.standard'), value: getStandard(session.standardId).citation },
     {
       label: t('exposure:field.shiftHours'),

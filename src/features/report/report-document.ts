@@ -1,5 +1,6 @@
 import type { Formatter } from '@/application/localization/formatter';
 import type { Paper, PrintDocument } from '@/application/ports/export';
+import { printColors, printTones } from '@/design-system/tokens';
 
 import { html, type HtmlContent } from './html';
 import { getPreviewWidthPx } from './paper';
@@ -11,11 +12,23 @@ type ReportContent = {
   /** Such as "Noise screening report". */
   kind: string;
   title: string;
-  /** Follows the title on page 1. The disclaimer closes it. */
+  /** Follows the masthead, which holds the disclaimer, and the title. */
   summary: HtmlContent;
-  /** Starts on a new page and continues over as many as it needs. */
+  /** Starts on page 2, after any part of `summary` that did not fit on page 1. */
   details?: HtmlContent;
 };
+
+/** The shapes of assets/icon/logo.svg, in print colours. */
+const LOGO = html`<svg width="32" height="34" viewBox="240 208 570 608">
+  <path
+    d="M284 252H506A260 260 0 0 1 506 772H284Z"
+    fill="none"
+    stroke="${printTones.primary.foreground}"
+    stroke-width="88"
+    stroke-linejoin="round"
+  />
+  <path d="M410 448v128M514 362v300M618 420v184" stroke="${printColors.text}" stroke-width="64" />
+</svg>`;
 
 /** The page shell of every PDF. Its content security policy blocks scripts and all requests. */
 export function renderDocument(
@@ -40,13 +53,12 @@ export function renderDocument(
       <body>
         <div class="page">
           <header class="masthead">
-            <b>${t('appName')}</b>
-            <span class="kind">${kind}</span>
-            <span class="note">${t('exposure:disclaimer.short')}</span>
+            ${LOGO}
+            <div><b>${t('appName')}</b>${kind}</div>
+            <p class="note">${t('exposure:disclaimer.full')}</p>
           </header>
           <h1>${title}</h1>
           ${summary}
-          <footer class="disclaimer note">${t('exposure:disclaimer.full')}</footer>
         </div>
         ${
           details &&

@@ -9,11 +9,13 @@ import { html, type Html, type HtmlContent } from './html';
 /** A field without a value is omitted. */
 export type Field = { label: string; value: string | null };
 
-/** `number` aligns right. Only `text` wraps, so user text belongs in a `text` column. */
-export type Column = { heading: string; kind?: 'text' | 'label' | 'number' };
+/** `number` aligns right. Only text columns wrap, so user text belongs in one. */
+export type Column = { heading: string; kind?: 'text' | 'wideText' | 'label' | 'number' };
+
+type PrintedFigure = Omit<Figure, 'value'> & { value: HtmlContent };
 
 const MAX_REGULAR_FIELD_LENGTH = 48;
-const CELL_CLASSES = { text: 'text', label: 'label-cell', number: 'number' };
+const CELL_CLASSES = { text: 'text', wideText: 'wide-text', label: 'label-cell', number: 'number' };
 
 /** Stays on one page unless `isBreakable`, which suits a long table. */
 export function renderSection(
@@ -29,7 +31,7 @@ export function renderSection(
 
 /** Equal columns side by side. */
 export function renderColumns(columns: readonly Html[]): Html {
-  return html`<div class="columns">${columns}</div>`;
+  return html`<div class="columns">${columns.map((column) => html`<div>${column}</div>`)}</div>`;
 }
 
 export function renderParagraph(text: string): Html {
@@ -112,14 +114,14 @@ export function renderTable(
   </table>`;
 }
 
-function renderFigure({ label, value, unit }: Figure): Html {
+function renderFigure({ label, value, unit }: PrintedFigure): Html {
   return html`<div>
     <dt>${label}</dt>
     <dd>${value} <small>${unit}</small></dd>
   </div>`;
 }
 
-export function renderFigures(figures: readonly Figure[], columnCount = 4): Html {
+export function renderFigures(figures: readonly PrintedFigure[], columnCount = 4): Html {
   return html`<dl class="figures" style="grid-template-columns: repeat(${columnCount}, 1fr)">
     ${figures.map(renderFigure)}
   </dl>`;

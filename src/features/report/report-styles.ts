@@ -4,6 +4,8 @@ import { colors, printColors, printTones } from '@/design-system/tokens';
 import { css, type Html } from './html';
 import { getContentWidthPx, PREVIEW_GUTTER_PX } from './paper';
 
+export const COLUMN_GAP_PX = 24;
+
 const { background, surface, hairline, text, textSecondary } = printColors;
 
 /**
@@ -20,6 +22,12 @@ function createPageStyles(paper: Paper): Html {
         content: counter(page) ' / ' counter(pages);
         font: 9px sans-serif;
         color: ${textSecondary};
+      }
+    }
+    /* iOS takes its margins from the print options, and must not add these to them. */
+    @supports (-webkit-touch-callout: none) {
+      @page {
+        margin: 0;
       }
     }
     * {
@@ -50,11 +58,12 @@ function createPageStyles(paper: Paper): Html {
       box-sizing: content-box;
       width: ${getContentWidthPx(paper)}px;
     }
-    .page + .page {
-      page-break-before: always;
+    /* Unlike a forced break, this wastes no page after a summary that overflows. */
+    .page:not(:last-child) {
+      min-height: ${heightPt - 2 * marginPt - 10}pt;
     }
     .page > * + * {
-      margin-top: 16px;
+      margin-top: 18px;
     }
     @media screen {
       html {
@@ -143,36 +152,32 @@ const LAYOUT_STYLES = css`
     padding-bottom: 8px;
     border-bottom: 2px solid ${text};
   }
+  .masthead > div {
+    flex: 1;
+    margin: 0 24px 0 9px;
+    line-height: 1.2;
+  }
   .masthead b {
-    margin: 0 10px 0 7px;
-    font-size: 16px;
+    display: block;
+    font-size: 17px;
     font-weight: 800;
     letter-spacing: -0.3px;
-    white-space: nowrap;
-  }
-  .masthead .kind {
-    flex: none;
-    padding-left: 10px;
-    border-left: 1px solid ${hairline};
-    font-size: 13px;
   }
   .masthead .note {
-    flex: 1;
-    margin-left: 24px;
+    width: 54%;
+    font-size: 9.5px;
+    line-height: 1.3;
     text-align: right;
   }
   .running-header {
-    padding-bottom: 6px;
-    border-bottom: 1px solid ${hairline};
-  }
-  .disclaimer {
-    padding: 7px 10px;
-    background: ${surface};
     page-break-inside: avoid;
+    page-break-after: avoid;
+    padding: 8px 0 6px;
+    border-bottom: 1px solid ${hairline};
   }
   .columns {
     display: flex;
-    gap: 24px;
+    gap: ${COLUMN_GAP_PX}px;
     page-break-inside: avoid;
   }
   .columns > * {
@@ -275,9 +280,13 @@ const RESULT_STYLES = css`
     font-weight: 400;
     letter-spacing: 0;
   }
+  .figures .toned {
+    font-size: 14px;
+    letter-spacing: 0;
+  }
   .bar {
     display: block;
-    min-width: 90px;
+    min-width: 56px;
     height: 9px;
     margin-top: 3px;
     background: ${surface};
@@ -310,7 +319,7 @@ const TABLE_STYLES = css`
   }
   th,
   td {
-    padding: 3px 12px 3px 0;
+    padding: 2.5px 12px 2.5px 0;
     border-bottom: 1px solid ${hairline};
     text-align: left;
     vertical-align: top;
@@ -335,6 +344,10 @@ const TABLE_STYLES = css`
   td.number,
   td.label-cell {
     white-space: nowrap;
+  }
+  .wide-text {
+    width: 48%;
+    padding-left: 12px;
   }
   tbody th {
     width: 46%;

@@ -13,6 +13,13 @@ export function createEventRepository(database: Database): EventRepository {
         [sessionId, ...types, ...getPageParameters(page)],
       ),
 
+    listSevereEvents: (sessionId, types, limit) =>
+      database.query(
+        `SELECT * FROM events WHERE sessionId = ? AND type IN (${createPlaceholders(types.length)})
+         ORDER BY levelDb DESC, endT - startT DESC, startT LIMIT ?`,
+        [sessionId, ...types, limit],
+      ),
+
     async countEvents(sessionId) {
       const rows = await database.query<{ type: EventType; eventCount: number }>(
         'SELECT type, count(*) AS eventCount FROM events WHERE sessionId = ? GROUP BY type',

@@ -1,0 +1,34 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useCallback } from 'react';
+
+import { useApplication } from '@/features/common/application-context';
+import { RecordScreen } from '@/features/common/record-screen';
+import { useFormatter } from '@/features/common/use-formatter';
+import { useQuery } from '@/features/common/use-query';
+
+import { loadSessionReport } from './load-session-report';
+import { ReportPreviewScreen } from './report-preview-screen';
+import { renderSessionReport } from './session-report';
+
+export function SessionReportScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const application = useApplication();
+  const { t } = useFormatter();
+  const query = useQuery(useCallback(() => loadSessionReport(application, id), [application, id]));
+
+  return (
+    <RecordScreen
+      query={query}
+      title={t('report:preview.title')}
+      notFoundTitle={t('sessionNotFound.title')}
+    >
+      {(report) => (
+        <ReportPreviewScreen
+          name={report.session.name}
+          data={report}
+          renderReport={renderSessionReport}
+        />
+      )}
+    </RecordScreen>
+  );
+}
