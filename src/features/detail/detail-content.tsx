@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
 
 import { Gutter } from '@/design-system/gutter';
 import { spacing } from '@/design-system/tokens';
@@ -20,7 +19,6 @@ import { Timeline } from './timeline';
 export function DetailContent({ detail }: { detail: SessionDetail }) {
   const { session } = detail;
   const { t } = useFormatter();
-  const isMotionReduced = useReducedMotion();
   const scrollView = useRef<ScrollView>(null);
   const timelineY = useRef(0);
   const scrollY = useRef(0);
@@ -33,11 +31,15 @@ export function DetailContent({ detail }: { detail: SessionDetail }) {
   // Where hearing is not at risk, the room rating is the result that the user came for.
   const isRoomFirst = verdict.status === 'ok';
 
+  async function revealTimeline(): Promise<void> {
+    if (scrollY.current <= timelineY.current) return;
+    const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();
+    scrollView.current?.scrollTo({ y: timelineY.current, animated: !isMotionReduced });
+  }
+
   function selectEvent(event: SessionEvent | null): void {
     setSelectedEvent(event);
-    if (event !== null && scrollY.current > timelineY.current) {
-      scrollView.current?.scrollTo({ y: timelineY.current, animated: !isMotionReduced });
-    }
+    if (event !== null) void revealTimeline();
   }
 
   return (

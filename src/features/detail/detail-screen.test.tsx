@@ -104,7 +104,9 @@ describe('event preview', () => {
 
     await press(/^Above the limit/);
 
-    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith(expect.objectContaining({ y: 300 }));
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith(
+      expect.objectContaining({ y: 300 }),
+    );
   });
 });
 
@@ -115,7 +117,9 @@ describe('actions', () => {
     [/^Hearing protector/, 'protector'],
     ['Export PDF', 'report'],
   ])('%s opens /%s', async (label, subpath) => {
-    const app = await renderSession({ marks: [1, 2, 3, 4].map((startT) => ({ startT, note: null })) });
+    const app = await renderSession({
+      marks: [1, 2, 3, 4].map((startT) => ({ startT, note: null })),
+    });
 
     await press(label);
 

@@ -65,5 +65,8 @@ it('keeps the room target when other fields change', async () => {
   await fill('Room', 'Lobby');
   await press('Save');
 
-  expect(await app.application.library.findSession(SESSION_ID)).toMatchObject({ room: 'Lobby', roomTarget });
+  expect(await app.application.library.findSession(SESSION_ID)).toMatchObject({
+    room: 'Lobby',
+    roomTarget,
+  });
 });

@@ -9,7 +9,8 @@ import { listMeasurementRows, listMetadataRows, listQualityRows } from './fact-r
 const formatter = createFormatter('en');
 const PEL_LABEL = 'PEL dose (from 90 dB)';
 
-const toValuesByLabel = (rows) => Object.fromEntries(rows.map(({ label, value }) => [label, value]));
+const toValuesByLabel = (rows) =>
+  Object.fromEntries(rows.map(({ label, value }) => [label, value]));
 
 async function loadValues(listRows, script) {
   return toValuesByLabel(listRows(await loadScriptedDetail(script), formatter));

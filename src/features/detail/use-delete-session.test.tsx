@@ -65,5 +65,7 @@ it('names the assessment that uses the session before deleting it', async () => 
 
   await requestDeletion();
 
-  expect(screen.getByText(/assessment “Welder” uses it and will keep its result/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/assessment “Welder” uses it and will keep its result/),
+  ).toBeOnTheScreen();
 });
