@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import type { Launcher } from '@/features/shell/launcher';
 import { addScriptedSession, type SessionScript } from '@dev/sample-data/add-scripted-session';
+import { loadSampleAssessments } from '@dev/sample-data/sample-assessments';
 import { loadSampleSessions } from '@dev/sample-data/sample-sessions';
 
 import { getOpenApplication } from './get-open-application';
@@ -25,6 +26,9 @@ export function createDevHandle(launcher: Launcher, simulator: Simulator) {
     router,
     getApplication,
     addSession: (script: SessionScript) => addScriptedSession(getApplication(), script),
-    loadSampleData: () => loadSampleSessions(getApplication()),
+    async loadSampleData() {
+      await loadSampleSessions(getApplication());
+      await loadSampleAssessments(getApplication());
+    },
   };
 }

@@ -31,7 +31,10 @@ function createPageCache<Item>() {
   };
 }
 
-export type PagedQuery<Item> = Query<{ items: Item[] }> & { loadMore: () => void };
+export type PagedQuery<Item> = Query<{ items: Item[] }> & {
+  hasMore: boolean;
+  loadMore: () => void;
+};
 
 /** A query that `loadMore` extends page by page. A new `loadPage` returns to the first page. */
 export function usePagedQuery<Item>(loadPage: LoadPage<Item>): PagedQuery<Item> {
@@ -51,5 +54,6 @@ export function usePagedQuery<Item>(loadPage: LoadPage<Item>): PagedQuery<Item> 
     if (query.status === 'ready') setRequest({ loadPage, pageCount: query.data.nextPageCount });
   }
 
-  return { ...query, loadMore };
+  const hasMore = query.status === 'ready' && query.data.nextPageCount > pageCount;
+  return { ...query, hasMore, loadMore };
 }

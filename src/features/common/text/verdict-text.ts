@@ -44,7 +44,11 @@ export function getStandardDuties(standard: Standard, t: Translate) {
 }
 
 /** The duties of a tier include those of the tiers below it. */
-function listDuties(result: JudgedResult, standard: Standard, t: Translate): string[] {
+function listDuties(
+  result: ExposureLevels & ShiftExposure,
+  standard: Standard,
+  t: Translate,
+): string[] {
   const duties = getStandardDuties(standard, t);
   const isOverLimit = result.verdict === 'overLimit';
   const reachesUpperAction =
@@ -66,11 +70,26 @@ export function listLimitations(result: JudgedResult, t: Translate): string[] {
   ].filter((limitation) => limitation !== null);
 }
 
-function listReasons(result: JudgedResult, standard: Standard, t: Translate): string[] {
+/** `caveats` are sentences about anything that limits the result. */
+export function describeVerdictWithCaveats(
+  result: ExposureLevels & ShiftExposure,
+  standard: Standard,
+  caveats: readonly string[],
+  t: Translate,
+): VerdictText {
+  const status = getResultStatus(result);
+  const outcome =
+    status === 'ok' && isFollowUpRecommended(result, standard) ? 'nearAction' : status;
+  const hasDuties = outcome === 'action' || outcome === 'overLimit';
   const reason = findVerdictReason(result, standard);
-  const limitations = listLimitations(result, t);
-  if (reason === null) return limitations;
-  return [t(`exposure:reason.${reason}`, { replace: standard }), ...limitations];
+  const rules = reason ? [t(`exposure:reason.${reason}`, { replace: standard })] : [];
+  return {
+    status,
+    title: t(`exposure:verdict.${status}`),
+    advice: t(`exposure:advice.${outcome}`),
+    reasons: [...rules, ...caveats],
+    nextSteps: hasDuties ? listDuties(result, standard, t) : [t(`exposure:nextSteps.${outcome}`)],
+  };
 }
 
 export function describeVerdict(
@@ -78,15 +97,5 @@ export function describeVerdict(
   standard: Standard,
   t: Translate,
 ): VerdictText {
-  const status = getResultStatus(result);
-  const outcome =
-    status === 'ok' && isFollowUpRecommended(result, standard) ? 'nearAction' : status;
-  const hasDuties = outcome === 'action' || outcome === 'overLimit';
-  return {
-    status,
-    title: t(`exposure:verdict.${status}`),
-    advice: t(`exposure:advice.${outcome}`),
-    reasons: listReasons(result, standard, t),
-    nextSteps: hasDuties ? listDuties(result, standard, t) : [t(`exposure:nextSteps.${outcome}`)],
-  };
+  return describeVerdictWithCaveats(result, standard, listLimitations(result, t), t);
 }

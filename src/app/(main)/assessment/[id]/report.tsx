@@ -1,0 +1,1 @@
+export { AssessmentReportScreen as default } from '@/features/assessment/assessment-report-screen';

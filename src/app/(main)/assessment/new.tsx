@@ -1,0 +1,1 @@
+export { NewAssessmentScreen as default } from '@/features/assessment/new-assessment-screen';

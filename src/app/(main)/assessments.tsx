@@ -1,0 +1,1 @@
+export { AssessmentListScreen as default } from '@/features/assessment/assessment-list-screen';

@@ -1,0 +1,124 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { BulletList } from '@/design-system/bullet-list';
+import { Button } from '@/design-system/button';
+import { ButtonRow } from '@/design-system/button-row';
+import { Gutter } from '@/design-system/gutter';
+import { Header } from '@/design-system/header';
+import { MenuRow } from '@/design-system/menu-row';
+import { Note } from '@/design-system/note';
+import { Screen } from '@/design-system/screen';
+import { Section } from '@/design-system/section';
+import { SectionHeader } from '@/design-system/section-header';
+import { StateView } from '@/design-system/state-view';
+import { StickyActionBar } from '@/design-system/sticky-action-bar';
+import type { Assessment } from '@/domain/assessment/assessment';
+import { assessDailyExposure, type DailyExposure } from '@/domain/assessment/daily-exposure';
+import { useApplication } from '@/features/common/application-context';
+import { goBack } from '@/features/common/go-back';
+import { StandardPicker } from '@/features/common/standard-picker';
+import { useFormatter } from '@/features/common/use-formatter';
+import { useSave } from '@/features/common/use-save';
+
+import { AssessmentMenu } from './assessment-menu';
+import { AssessmentRoute } from './assessment-route';
+import { describeDailyVerdict } from './assessment-text';
+import { DailyResult } from './daily-result';
+
+export function AssessmentScreen() {
+  const { t } = useFormatter();
+  return (
+    <AssessmentRoute title={t('assessment:title')}>
+      {(assessment) => <AssessmentView assessment={assessment} />}
+    </AssessmentRoute>
+  );
+}
+
+function AssessmentView({ assessment }: { assessment: Assessment }) {
+  const { assessments } = useApplication();
+  const { t } = useFormatter();
+  const save = useSave();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const exposure = assessDailyExposure(assessment);
+  const { id } = assessment;
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={assessment.name}
+          onBack={goBack}
+          action={{
+            icon: 'more',
+            accessibilityLabel: t('moreActions'),
+            onPress: () => setIsMenuOpen(true),
+          }}
+        />
+      }
+      footer={
+        <StickyActionBar>
+          <ButtonRow canStack={false}>
+            <Button
+              variant={exposure ? 'secondary' : 'primary'}
+              icon="add"
+              label={t('assessment:task.add')}
+              onPress={() => router.push(`/assessment/${id}/task`)}
+            />
+            {exposure && (
+              <Button
+                icon="pdf"
+                label={t('detail:export.pdf')}
+                onPress={() => router.push(`/assessment/${id}/report`)}
+              />
+            )}
+          </ButtonRow>
+        </StickyActionBar>
+      }
+    >
+      {exposure ? (
+        <DailyResult assessment={assessment} exposure={exposure} />
+      ) : (
+        <StateView
+          icon="tasks"
+          title={t('assessment:tasks.emptyTitle')}
+          message={t('assessment:tasks.emptyMessage')}
+        />
+      )}
+      <Section>
+        <StandardPicker
+          title={t('exposure:parameter.standard')}
+          value={assessment.standardId}
+          onSelect={(standardId) => void save(() => assessments.updateSetup(id, { standardId }))}
+        />
+        {exposure && (
+          <MenuRow
+            icon="protector"
+            title={t('assessment:protector')}
+            onPress={() => router.push(`/assessment/${id}/protector`)}
+          />
+        )}
+      </Section>
+      {exposure && <NextSteps exposure={exposure} />}
+      <AssessmentMenu
+        assessment={assessment}
+        isVisible={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </Screen>
+  );
+}
+
+function NextSteps({ exposure }: { exposure: DailyExposure }) {
+  const formatter = useFormatter();
+  return (
+    <View>
+      <SectionHeader variant="heading" title={formatter.t('exposure:nextSteps.title')} />
+      <Gutter>
+        <BulletList items={describeDailyVerdict(exposure, formatter).nextSteps} />
+        <Note text={formatter.t('exposure:disclaimer.short')} />
+      </Gutter>
+    </View>
+  );
+}
