@@ -6,6 +6,7 @@ import { createDeviceLevelSource } from '@/infrastructure/audio/device-level-sou
 import { expoSqlDriver } from '@/infrastructure/database/expo-sql-driver';
 import { createStorageProvider } from '@/infrastructure/database/storage-provider';
 import { createExpoDevice } from '@/infrastructure/device/expo-device';
+import { expoFilePicker } from '@/infrastructure/device/expo-file-picker';
 import { createSystemClock } from '@/infrastructure/device/system-clock';
 import { expoFileStore } from '@/infrastructure/export/expo-file-store';
 import { expoPdfPrinter } from '@/infrastructure/export/expo-pdf-printer';
@@ -16,6 +17,7 @@ const launcher = createLauncher({
   clock: createSystemClock(),
   device: createExpoDevice(),
   fileStore: expoFileStore,
+  filePicker: expoFilePicker,
   levelSource: createDeviceLevelSource(),
   pdfPrinter: expoPdfPrinter,
   shareSheet: expoShareSheet,

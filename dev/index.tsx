@@ -6,6 +6,7 @@ import { AppRoot } from '@/app-root';
 import type { Services } from '@/application/ports/services';
 import { createLauncher } from '@/features/shell/launcher';
 import { createStorageProvider } from '@/infrastructure/database/storage-provider';
+import { expoFilePicker } from '@/infrastructure/device/expo-file-picker';
 
 import { DevPanel } from './panel/dev-panel';
 import { createDevHandle } from './simulator/dev-handle';
@@ -17,6 +18,7 @@ const services: Services = {
   clock: simulator.clock,
   device: simulator.device,
   fileStore: simulator.fileStore,
+  filePicker: expoFilePicker,
   levelSource: simulator.levelSource,
   pdfPrinter: simulator.pdfPrinter,
   shareSheet: simulator.shareSheet,

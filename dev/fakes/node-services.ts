@@ -6,6 +6,7 @@ import { createStorageProvider } from '@/infrastructure/database/storage-provide
 
 import { createFakeClock } from './fake-clock';
 import { createFakeDevice } from './fake-device';
+import { createFakeFilePicker } from './fake-file-picker';
 import { createFaultySqlDriver } from './faulty-sql-driver';
 import { createNodeExportServices } from './node-export-services';
 import { createNodeSqlDriver } from './node-sql-driver';
@@ -23,6 +24,7 @@ export function createNodeServices(directory?: string) {
     ...exportServices,
     clock: createFakeClock(),
     device: createFakeDevice(),
+    filePicker: createFakeFilePicker(),
     levelSource: createScriptedLevelSource(),
     storageProvider: createStorageProvider(sqlDriver),
   } satisfies Services;

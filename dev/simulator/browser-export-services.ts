@@ -1,5 +1,8 @@
+import { BACKUP_FILE_TYPE } from '@/application/backup/create-backup';
 import type { ExportFile, FileStore, PdfPrinter, ShareSheet } from '@/application/ports/export';
 import { StorageError } from '@/application/ports/storage-error';
+
+import { takeSnapshotContent } from './browser-sql-driver';
 
 const OBJECT_URL_LIFETIME_MS = 60_000;
 
@@ -49,12 +52,13 @@ export function createBrowserExportServices(isStorageFull: () => boolean) {
 
   const shareSheet: ShareSheet = {
     async shareFile(file, { extension }) {
-      const content = contents.get(file.uri);
+      const isBackup = extension === BACKUP_FILE_TYPE.extension;
+      const content = isBackup ? await takeSnapshotContent(file.path) : contents.get(file.uri);
       if (content === undefined) throw new Error(`nothing was written to ${file.uri}`);
       if (extension === 'pdf') await openPrintDialog(await content.text());
       else downloadFile(file.path, content);
     },
   };
 
-  return { fileStore, pdfPrinter, shareSheet, writeContent };
+  return { fileStore, pdfPrinter, shareSheet };
 }

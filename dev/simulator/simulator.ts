@@ -3,7 +3,6 @@ import { createStore } from 'zustand/vanilla';
 import type { Clock } from '@/application/ports/device';
 import type { LevelSource, MicrophoneFailure } from '@/application/ports/level-source';
 import { READINGS_PER_SECOND, type Reading } from '@/domain/acoustics/reading';
-import { expoSqlDriver } from '@/infrastructure/database/expo-sql-driver';
 import { createSystemClock } from '@/infrastructure/device/system-clock';
 import { createFakeDevice } from '@dev/fakes/fake-device';
 import { createFaultySqlDriver } from '@dev/fakes/faulty-sql-driver';
@@ -11,6 +10,7 @@ import { SCENARIOS } from '@dev/fakes/scenarios';
 import { createScriptedLevelSource, type ScriptedLevel } from '@dev/fakes/scripted-level-source';
 
 import { createBrowserExportServices } from './browser-export-services';
+import { createBrowserSqlDriver } from './browser-sql-driver';
 import { openComputerMicrophone } from './computer-microphone';
 
 const READING_INTERVAL_MS = 1000 / READINGS_PER_SECOND;
@@ -34,10 +34,10 @@ function getStartFailure({ faults }: SimulatorState): MicrophoneFailure | null {
 export function createSimulator() {
   const store = createStore<SimulatorState>(() => ({ input: 'compressorRoom', faults: {} }));
   const scriptedSource = createScriptedLevelSource();
-  const sqlDriver = createFaultySqlDriver(expoSqlDriver);
   const exportServices = createBrowserExportServices(
     () => store.getState().faults.failingWrites === true,
   );
+  const sqlDriver = createFaultySqlDriver(createBrowserSqlDriver());
   const device = createFakeDevice();
   device.state.locale = {
     languageTags: [...navigator.languages],

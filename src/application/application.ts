@@ -1,12 +1,13 @@
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 
 import { createAssessmentService } from './assessment-service';
+import { createRestore } from './backup/restore';
 import { loadCalibrationService } from './calibration-service';
 import { createDataVersion } from './data-version';
 import { createExporter } from './export/exporter';
 import { createNotices } from './notices';
 import type { Services } from './ports/services';
-import type { Storage } from './ports/storage';
+import type { SessionChanges, Storage } from './ports/storage';
 import { createProtectorCheckService } from './protector-check-service';
 import { createSessionHeader } from './recording/create-session-header';
 import { createLevelMonitor } from './recording/level-monitor';
@@ -50,6 +51,12 @@ async function createApplication(services: Services, storage: Storage) {
       ),
   });
   const levelMonitor = createLevelMonitor(microphone, recorder);
+  const restore = createRestore(services, async (onProgress) => {
+    const addedCounts = await storage.mergeImportedBackup(onProgress);
+    await settings.reloadSettings();
+    dataVersion.increment();
+    return addedCounts;
+  });
 
   await recoverSessions({ storage, library, device: services.device, notices });
   // Exports that cannot be deleted must not prevent the launch.
@@ -59,12 +66,19 @@ async function createApplication(services: Services, storage: Storage) {
   async function deleteAllData(): Promise<void> {
     await recorder.stop();
     await services.fileStore.deleteAllFiles();
-    await storage.deleteAllData();
-    await writer.dropChanges();
+    await writer.runDeletion(storage.deleteAllData);
     notices.store.setState({ notices: [] });
     calibration.store.setState({ calibration: null });
     settings.store.setState(DEFAULT_SETTINGS);
     dataVersion.increment();
+  }
+
+  /** Resolves to the sessions that the database could not store. */
+  async function close(): Promise<SessionChanges[]> {
+    await recorder.stop();
+    const unsavedChanges = await unsavedSessions.takeSessions();
+    await storage.close();
+    return unsavedChanges;
   }
 
   return {
@@ -82,7 +96,9 @@ async function createApplication(services: Services, storage: Storage) {
     recorder,
     levelMonitor,
     exporter: createExporter(services),
+    restore,
     deleteAllData,
+    close,
   };
 }
 

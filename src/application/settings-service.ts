@@ -16,5 +16,9 @@ export async function loadSettingsService(repository: SettingsRepository) {
     store.setState(changes);
   }
 
-  return { store, updateSettings };
+  async function reloadSettings(): Promise<void> {
+    store.setState(await repository.loadSettings());
+  }
+
+  return { store, updateSettings, reloadSettings };
 }

@@ -15,7 +15,7 @@ const CSV: FileType = {
   uti: 'public.comma-separated-values-text',
 };
 
-export type ExportFailure = 'storageFull' | 'timeout' | 'writeFailed' | 'shareFailed';
+export type ExportFailure = 'storageFull' | 'corrupt' | 'timeout' | 'writeFailed' | 'shareFailed';
 
 /** `completed` includes a cancelled share, which no platform reports. `busy` changed nothing. */
 export type ExportResult = 'completed' | 'busy' | ExportFailure;
@@ -45,7 +45,8 @@ function rejectAfterTimeout(task: Promise<void>, timeoutMs: number): Promise<voi
 
 function classifyWriteFailure(error: unknown): ExportFailure {
   if (error instanceof TimeoutError) return 'timeout';
-  return getStorageFailure(error) === 'storageFull' ? 'storageFull' : 'writeFailed';
+  const failure = getStorageFailure(error);
+  return failure === 'storageFull' || failure === 'corrupt' ? failure : 'writeFailed';
 }
 
 /** Runs one export at a time: concurrent prints can hang, and a second share sheet is rejected. */

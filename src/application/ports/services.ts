@@ -1,3 +1,4 @@
+import type { FilePicker } from './backup';
 import type { Clock, Device } from './device';
 import type { FileStore, PdfPrinter, ShareSheet } from './export';
 import type { LevelSource } from './level-source';
@@ -8,6 +9,7 @@ export type Services = {
   clock: Clock;
   device: Device;
   fileStore: FileStore;
+  filePicker: FilePicker;
   levelSource: LevelSource;
   pdfPrinter: PdfPrinter;
   shareSheet: ShareSheet;

@@ -8,6 +8,8 @@ import type { OpenSession, Session } from '@/domain/session/session';
 import type { EventType, SessionEvent } from '@/domain/session/session-event';
 import type { Settings } from '@/domain/settings';
 
+import type { BackupContents, PickedFile, ProgressListener, RecordCounts } from './backup';
+
 export type Page = { offset: number; limit: number };
 
 export type SessionFilter = {
@@ -106,6 +108,11 @@ export type Storage = {
   calibrations: CalibrationRepository;
   assessments: AssessmentRepository;
   protectorChecks: ProtectorCheckRepository;
+  /** Writes a consistent copy of the database to `path`, which must not exist. */
+  writeSnapshot: (path: string) => Promise<void>;
+  /** Adds the imported backup's missing records in one transaction, and resolves to their counts. */
+  mergeImportedBackup: (onProgress: ProgressListener) => Promise<RecordCounts>;
+  /** Also deletes every database that was set aside. */
   deleteAllData: () => Promise<void>;
   close: () => Promise<void>;
 };
@@ -115,4 +122,11 @@ export type StorageProvider = {
   openStorage: () => Promise<Storage>;
   /** An empty database that needs no disk space and is discarded when it is closed. */
   openMemoryStorage: () => Promise<Storage>;
+  /** Copies, validates and migrates `file`. Rejects with a BackupError if the file is at fault. */
+  importBackup: (file: PickedFile, onProgress: ProgressListener) => Promise<BackupContents>;
+  discardImportedBackup: () => Promise<void>;
+  /** Builds a database from the imported backup, for `replaceDatabase` to put in place. */
+  buildReplacement: (onProgress: ProgressListener) => Promise<RecordCounts>;
+  /** Sets the closed database aside. The next one is empty, or the one from `buildReplacement`. */
+  replaceDatabase: (source: 'empty' | 'backup') => Promise<void>;
 };

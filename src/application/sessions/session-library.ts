@@ -32,7 +32,9 @@ export function createSessionLibrary({
     const sessionLists = await Promise.all(
       [...memoryStorages, storage].map(({ sessions }) => sessions.listSessions(filter, page)),
     );
-    return sessionLists.flat();
+    // A retry that fails part of the way leaves the sessions before the failure in both places.
+    const seenIds = new Set<string>();
+    return sessionLists.flat().filter(({ id }) => !seenIds.has(id) && seenIds.add(id));
   }
 
   /** Never rejects for a failed write: the session then stays in memory until writes succeed. */
@@ -52,16 +54,15 @@ export function createSessionLibrary({
   }
 
   async function deleteSession(sessionId: string): Promise<void> {
-    await storage.sessions.deleteSession(sessionId);
-    await writer.dropChanges(sessionId);
+    await writer.runDeletion(() => storage.sessions.deleteSession(sessionId), sessionId);
     unsavedSessions.removeSession(sessionId);
     dataVersion.increment();
   }
 
   /** If the row cannot be deleted now, crash recovery deletes it at the next launch. */
   async function discardEmptySession(sessionId: string): Promise<void> {
-    await writer.dropChanges(sessionId);
-    await storage.sessions.deleteSession(sessionId).catch(() => undefined);
+    const deleteRows = () => storage.sessions.deleteSession(sessionId).catch(() => undefined);
+    await writer.runDeletion(deleteRows, sessionId);
   }
 
   return {

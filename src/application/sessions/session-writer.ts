@@ -23,6 +23,7 @@ export function createSessionWriter(repository: SessionRepository) {
   const store = createStore<{ failure: StorageFailure | null }>(() => ({ failure: null }));
   let queue: SessionChanges[] = [];
   let activeFlush: Promise<boolean> | null = null;
+  const activeDeletions = new Set<Promise<void>>();
 
   function getNextBatch(sessionId: string): SessionChanges[] {
     const candidates = queue.slice(0, MAX_CHANGES_PER_TRANSACTION);
@@ -32,6 +33,10 @@ export function createSessionWriter(repository: SessionRepository) {
   async function writeQueue(): Promise<StorageFailure | null> {
     try {
       for (let first = queue[0]; first !== undefined; first = queue[0]) {
+        if (activeDeletions.size > 0) {
+          await Promise.allSettled(activeDeletions);
+          continue;
+        }
         const batch = getNextBatch(first.sessionId);
         await repository.saveChanges(mergeChanges(first.sessionId, batch));
         const written = new Set(batch);
@@ -60,10 +65,20 @@ export function createSessionWriter(repository: SessionRepository) {
     void flush();
   }
 
-  /** Drops the queued changes of `sessionId`, or of every session. */
-  async function dropChanges(sessionId?: string): Promise<void> {
-    queue =
-      sessionId === undefined ? [] : queue.filter((changes) => changes.sessionId !== sessionId);
+  /**
+   * Runs `deleteRows` and, if it succeeds, drops the queued changes of `sessionId` or of every
+   * session. Writes wait meanwhile, because one that followed the deletion would undo it.
+   */
+  async function runDeletion(deleteRows: () => Promise<void>, sessionId?: string): Promise<void> {
+    const deletion: Promise<void> = deleteRows()
+      .then(() => {
+        queue = queue.filter(
+          (changes) => sessionId !== undefined && changes.sessionId !== sessionId,
+        );
+      })
+      .finally(() => activeDeletions.delete(deletion));
+    activeDeletions.add(deletion);
+    await deletion;
     await activeFlush;
     await flush();
   }
@@ -75,5 +90,5 @@ export function createSessionWriter(repository: SessionRepository) {
     );
   }
 
-  return { store, enqueue, flush, dropChanges, getQueuedChanges };
+  return { store, enqueue, flush, runDeletion, getQueuedChanges };
 }

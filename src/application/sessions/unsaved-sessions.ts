@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Storage, StorageProvider } from '@/application/ports/storage';
+import type { SessionChanges, Storage, StorageProvider } from '@/application/ports/storage';
 import type { Session } from '@/domain/session/session';
 import { EVENT_TYPES } from '@/domain/session/session-event';
 
@@ -48,7 +48,21 @@ export function createUnsavedSessions(
     if (writer.store.getState().failure === null) removeSession(sessionId);
   }
 
+  /** Removes every session and returns its complete data, for another database to store. */
+  async function takeSessions(): Promise<SessionChanges[]> {
+    const changesList = await Promise.all(
+      [...store.getState().storages].map(async ([sessionId, { sessions, samples, events }]) => ({
+        sessionId,
+        session: (await sessions.findSession(sessionId)) ?? undefined,
+        samples: await samples.listSamples(sessionId),
+        events: await events.listEvents(sessionId, EVENT_TYPES),
+      })),
+    );
+    removeAllSessions();
+    return changesList;
+  }
+
   writer.store.subscribe(({ failure }) => failure === null && removeAllSessions());
 
-  return { store, addSession, removeSession };
+  return { store, addSession, removeSession, takeSessions };
 }

@@ -2,6 +2,7 @@ import { getStorageFailure } from '@/application/ports/storage-error';
 import { useConfirm } from '@/design-system/use-confirm';
 
 import { useFormatter } from './use-formatter';
+import { useOfferRecovery } from './use-offer-recovery';
 
 /**
  * Returns a function that runs a write and resolves to whether it succeeded. After a failure a
@@ -10,16 +11,21 @@ import { useFormatter } from './use-formatter';
 export function useSave(): (write: () => Promise<unknown>) => Promise<boolean> {
   const confirm = useConfirm();
   const { t } = useFormatter();
+  const offerRecovery = useOfferRecovery();
 
   return async function save(write): Promise<boolean> {
     try {
       await write();
       return true;
     } catch (error) {
-      const isStorageFull = getStorageFailure(error) === 'storageFull';
+      const failure = getStorageFailure(error);
+      if (failure === 'corrupt') {
+        await offerRecovery(t('saveError.title'));
+        return false;
+      }
       const shouldRetry = await confirm({
         title: t('saveError.title'),
-        message: t(isStorageFull ? 'saveError.storageFull' : 'saveError.other'),
+        message: t(failure === 'storageFull' ? 'saveError.storageFull' : 'saveError.other'),
         confirmLabel: t('retry'),
       });
       return shouldRetry && save(write);

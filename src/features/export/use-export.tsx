@@ -5,6 +5,7 @@ import { useOverlayHost } from '@/design-system/overlay-context';
 import { useConfirm } from '@/design-system/use-confirm';
 import { useApplication } from '@/features/common/application-context';
 import { useFormatter } from '@/features/common/use-formatter';
+import { useOfferRecovery } from '@/features/common/use-offer-recovery';
 
 import { ExportProgress } from './export-progress';
 
@@ -20,6 +21,7 @@ export function useExport(): (startExport: StartExport) => Promise<boolean> {
   const layerId = useId();
   const confirm = useConfirm();
   const { t } = useFormatter();
+  const offerRecovery = useOfferRecovery();
 
   return async function runExport(startExport): Promise<boolean> {
     const unsubscribe = exporter.store.subscribe(({ status }) => {
@@ -28,6 +30,10 @@ export function useExport(): (startExport: StartExport) => Promise<boolean> {
     });
     const result = await startExport(exporter).finally(unsubscribe);
     if (result === 'completed' || result === 'busy') return result === 'completed';
+    if (result === 'corrupt') {
+      await offerRecovery(t('report:export.failed'));
+      return false;
+    }
 
     const shouldRetry = await confirm({
       title: t(result === 'storageFull' ? 'report:export.freeSpace' : 'report:export.failed'),

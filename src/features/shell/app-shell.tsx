@@ -17,7 +17,9 @@ import {
   useSettings,
 } from '@/features/common/application-context';
 import { type PlatformViews, PlatformViewsContext } from '@/features/report/platform-views';
+import { ShowRecoveryOptionsContext } from '@/features/common/recovery-context';
 
+import { ErrorBoundary } from './error-boundary';
 import type { Launcher } from './launcher';
 import { LocalizationProvider } from './localization-provider';
 import { OpenFailureScreen } from './open-failure-screen';
@@ -36,7 +38,9 @@ function OpenApplication({ children }: { children: ReactNode }) {
   const { languageOverride } = useSettings();
   return (
     <LocalizationProvider device={device} languageOverride={languageOverride}>
-      <OverlayProvider>{children}</OverlayProvider>
+      <ErrorBoundary>
+        <OverlayProvider>{children}</OverlayProvider>
+      </ErrorBoundary>
     </LocalizationProvider>
   );
 }
@@ -51,16 +55,25 @@ function LaunchGate({ launcher, children }: Omit<AppShellProps, 'views'>) {
   if (state.status === 'open') {
     return (
       <ApplicationContext value={state.application}>
-        <OpenApplication>{children}</OpenApplication>
+        <ShowRecoveryOptionsContext value={launcher.showRecoveryOptions}>
+          <OpenApplication>{children}</OpenApplication>
+        </ShowRecoveryOptionsContext>
       </ApplicationContext>
     );
   }
-  // The language override is in the database, so these states use the device's language.
+  // The language override is in the database, so it is known only while an application is open.
+  const application = state.status === 'failed' ? state.application : undefined;
+  const languageOverride = application?.settings.store.getState().languageOverride ?? null;
   return (
-    <LocalizationProvider device={launcher.services.device} languageOverride={null}>
+    <LocalizationProvider device={launcher.services.device} languageOverride={languageOverride}>
       <OverlayProvider>
         {state.status === 'failed' ? (
-          <OpenFailureScreen onRetry={launcher.retry} />
+          <OpenFailureScreen
+            launcher={launcher}
+            failure={state.failure}
+            isApplicationOpen={application !== undefined}
+            isRecording={application?.recorder.isActive() ?? false}
+          />
         ) : (
           <LoadingView />
         )}

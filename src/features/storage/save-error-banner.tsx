@@ -1,8 +1,10 @@
+import { use } from 'react';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/design-system/banner';
 import { useToast } from '@/design-system/use-toast';
 import { useApplication } from '@/features/common/application-context';
+import { ShowRecoveryOptionsContext } from '@/features/common/recovery-context';
 import { useFormatter } from '@/features/common/use-formatter';
 
 /** Shown for as long as measured data exists only in memory. It cannot be dismissed. */
@@ -10,6 +12,7 @@ export function SaveErrorBanner() {
   const { writer, recorder } = useApplication();
   const { t } = useFormatter();
   const showToast = useToast();
+  const showRecoveryOptions = use(ShowRecoveryOptionsContext);
   const failure = useStore(writer.store, (state) => state.failure);
   const isRecording = useStore(recorder.store, (state) => state.session?.status === 'recording');
   if (failure === null) return null;
@@ -18,13 +21,18 @@ export function SaveErrorBanner() {
     if (await writer.flush()) showToast(t('storage:unsaved.saved'));
   }
 
+  const action =
+    failure === 'corrupt'
+      ? { label: t('storage:recoveryOptions'), onPress: showRecoveryOptions }
+      : { label: t('retry'), onPress: retryWrites };
+
   return (
     <Banner
       tone="overLimit"
       title={t(failure === 'storageFull' ? 'storage:unsaved.storageFull' : 'storage:unsaved.other')}
       message={t(isRecording ? 'storage:unsaved.recording' : 'storage:unsaved.stopped')}
       // A running recording retries with every sample.
-      action={isRecording ? undefined : { label: t('retry'), onPress: retryWrites }}
+      action={isRecording ? undefined : action}
       shouldAnnounce
     />
   );

@@ -31,7 +31,7 @@ async function selectAssessments(
   });
 }
 
-async function selectAssessment(connection: SqlConnection, assessmentId: string) {
+export async function selectAssessment(connection: SqlConnection, assessmentId: string) {
   const [assessment] = await selectAssessments(connection, 'WHERE id = ?', [assessmentId]);
   return assessment ?? null;
 }

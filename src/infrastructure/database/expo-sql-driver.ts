@@ -1,8 +1,33 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { Directory, File } from 'expo-file-system';
+import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
 
-import type { SqlDriver } from './sql-driver';
+import type { DatabaseDirectory, SqlDriver } from './sql-driver';
+
+/** expo-sqlite reports a path, and expo-file-system accepts only URIs. */
+function getDirectory(): Directory {
+  const directory = new Directory(`file://${encodeURI(defaultDatabaseDirectory)}`);
+  directory.create({ idempotent: true });
+  return directory;
+}
+
+function getFile(fileName: string): File {
+  return new File(getDirectory(), fileName);
+}
+
+const directory: DatabaseDirectory = {
+  getPath: (fileName) => `${defaultDatabaseDirectory}/${fileName}`,
+  getSizeBytes: (fileName) => getFile(fileName).size,
+  listFileNames: () =>
+    getDirectory()
+      .list()
+      .map((entry) => entry.name),
+  importFile: (sourceUri, fileName) => new File(sourceUri).copy(getFile(fileName)),
+  renameFile: (fileName, newFileName) => getFile(fileName).rename(newFileName),
+  deleteFile: async (fileName) => getFile(fileName).delete(),
+};
 
 export const expoSqlDriver: SqlDriver = {
+  directory,
   async openConnection(fileName) {
     // Without `useNewConnection`, expo-sqlite returns a cached connection for the same name.
     const database = await openDatabaseAsync(fileName, { useNewConnection: true });

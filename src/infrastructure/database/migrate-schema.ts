@@ -5,7 +5,7 @@ import { MIGRATIONS } from './migrations';
 import type { SqlConnection } from './sql-driver';
 
 /** "DCMK" in ASCII, stored in the file header to identify a Decimark database. */
-const APPLICATION_ID = 0x44434d4b;
+export const APPLICATION_ID = 0x44434d4b;
 
 type SchemaInfo = { applicationId: number; version: number; objectCount: number };
 

@@ -1,20 +1,22 @@
 import type { SettingsRepository } from '@/application/ports/storage';
-import { settingsSchema } from '@/domain/settings';
+import { type Settings, settingsSchema } from '@/domain/settings';
 
 import type { Database } from './database';
+import type { SqlConnection } from './sql-driver';
 import { upsertRows } from './sql-helpers';
+
+export async function readSettings(connection: SqlConnection): Promise<Settings> {
+  const rows = await connection.query<{ name: string; value: string }>(
+    'SELECT name, value FROM settings',
+  );
+  return settingsSchema.parse(
+    Object.fromEntries(rows.map((row) => [row.name, JSON.parse(row.value)])),
+  );
+}
 
 export function createSettingsRepository(database: Database): SettingsRepository {
   return {
-    loadSettings: () =>
-      database.runTask(async (connection) => {
-        const rows = await connection.query<{ name: string; value: string }>(
-          'SELECT name, value FROM settings',
-        );
-        return settingsSchema.parse(
-          Object.fromEntries(rows.map((row) => [row.name, JSON.parse(row.value)])),
-        );
-      }),
+    loadSettings: () => database.runTask(readSettings),
 
     saveSettings(changes) {
       const rows = Object.entries(changes).map(([name, value]) => ({

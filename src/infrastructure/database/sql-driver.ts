@@ -10,8 +10,21 @@ export type SqlConnection = {
   close: () => Promise<void>;
 };
 
+/** The directory that holds the database files. */
+export type DatabaseDirectory = {
+  /** The form that ATTACH takes: a path, not a URI. */
+  getPath: (fileName: string) => string;
+  getSizeBytes: (fileName: string) => number;
+  listFileNames: () => string[];
+  /** Copies the file at `sourceUri` into the directory. */
+  importFile: (sourceUri: string, fileName: string) => Promise<void>;
+  renameFile: (fileName: string, newFileName: string) => void;
+  deleteFile: (fileName: string) => Promise<void>;
+};
+
 /** The only part of the storage layer that depends on a particular SQLite binding. */
 export type SqlDriver = {
-  /** `fileName` is a name in the driver's database directory, or MEMORY_FILE_NAME. */
+  /** `fileName` is a name in `directory`, or MEMORY_FILE_NAME. */
   openConnection: (fileName: string) => Promise<SqlConnection>;
+  directory: DatabaseDirectory;
 };

@@ -4,8 +4,9 @@ import { StorageError, type StorageFailure } from '@/application/ports/storage-e
 
 /** expo-sqlite exposes no result codes, so the text of sqlite3_errmsg identifies the failure. */
 function classifyFailure(error: unknown): StorageFailure {
-  if (error instanceof ZodError) return 'corrupt';
-  if (/disk is full/.test(String(error))) return 'storageFull';
+  if (error instanceof ZodError || error instanceof SyntaxError) return 'corrupt';
+  // The last two are the file system's messages on Android and iOS.
+  if (/disk is full|ENOSPC|enough space/.test(String(error))) return 'storageFull';
   if (/malformed|not a database/.test(String(error))) return 'corrupt';
   return 'unavailable';
 }
