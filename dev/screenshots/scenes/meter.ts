@@ -12,6 +12,7 @@ const OFFICE_SETUP: Partial<SessionSetup> = {
 };
 
 async function record(app: AppDriver, input: ScriptedInput, setup?: Partial<SessionSetup>) {
+  await app.setInput(input);
   await app.startSession(setup);
   await app.feed(input, 84);
   await app.navigate('/meter');
@@ -30,6 +31,7 @@ function createQuickCheckScene(fault?: Fault): Scene {
   return {
     async prepare(app) {
       if (fault) await app.setFault(fault);
+      await app.setInput('enclosedCompressor');
       await app.navigate('/meter');
       await app.press(app.t('meter:quickCheck.title'));
       await app.feed('enclosedCompressor', 45);

@@ -54,7 +54,9 @@ it.each([
   { percent: 100, expectedTone: 'primary' },
   { percent: 143, expectedTone: 'overLimit' },
 ] as const)('draws a dose of $percent% in the $expectedTone tone', ({ percent, expectedTone }) => {
-  renderComponent(<DoseRing percent={percent} value={`${percent}%`} label="Dose" />);
+  renderComponent(
+    <DoseRing percent={percent} value={`${percent}%`} label="Dose" onPress={jest.fn()} />,
+  );
 
   expect(getStrokeColors()).toContain(tones[expectedTone].foreground);
 });

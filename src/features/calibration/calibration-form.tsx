@@ -11,7 +11,6 @@ import { offsetFormSchema, referenceMeterFormSchema } from '@/domain/calibration
 import { calculateLevelAverage } from '@/domain/calibration/level-average';
 import { useApplication } from '@/features/common/application-context';
 import { goBack } from '@/features/common/go-back';
-import { MonitorFailureBanner } from '@/features/common/monitor-failure-banner';
 import { useDiscardGuard } from '@/features/common/use-discard-guard';
 import { useFocusedStore } from '@/features/common/use-focused-store';
 import { useForm } from '@/features/common/use-form';
@@ -22,6 +21,7 @@ import { useSave } from '@/features/common/use-save';
 import { AverageHero } from './average-hero';
 import { CalibrationActions } from './calibration-actions';
 import { DeviceReferenceRow } from './device-reference-row';
+import { MonitorFailureBanner } from './monitor-failure-banner';
 import { OffsetFields } from './offset-fields';
 import { ReferenceFields } from './reference-fields';
 import { useReferenceReading } from './use-reference-reading';
@@ -37,7 +37,7 @@ export function CalibrationForm({ header, calibration }: CalibrationFormProps) {
   const showToast = useToast();
 
   const monitor = useLevelMonitor(0);
-  const recentSamples = useFocusedStore(monitor.liveStore, (state) => state.recentSamples);
+  const recentSamples = useFocusedStore(monitor.liveStore, 'recentSamples');
   const samples = monitor.isRunning ? recentSamples : [];
   const average = calculateLevelAverage(samples);
 

@@ -10,7 +10,7 @@ import { useForm } from '@/features/common/use-form';
 import { useFormatter } from '@/features/common/use-formatter';
 import { useSave } from '@/features/common/use-save';
 
-/** The dialog is also the confirmation: its message and its button both name the reset. */
+/** The dialog is also the confirmation: its message names the reset. */
 function DeviceReferenceDialog({ onClose }: { onClose: () => void }) {
   const { calibration } = useApplication();
   const { deviceReferenceDb } = useSettings();

@@ -1,17 +1,24 @@
 import { useIsFocused } from 'expo-router';
-import { useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import type { StoreApi } from 'zustand';
 
-const subscribeToNothing = () => () => {};
-
 /**
- * Like zustand's `useStore`, but subscribed only while the screen is showing: a hidden tab stays
- * mounted and would otherwise render every update. `select` must return a stable value.
+ * Like zustand's `useStore`, for state that changes several times a second. It listens to `key`
+ * alone, and only while the screen is showing: a hidden tab stays mounted and would otherwise
+ * render every update. `select` must return a stable value.
  */
-export function useFocusedStore<State, Value>(
+export function useFocusedStore<State, Key extends keyof State, Value = State[Key]>(
   store: StoreApi<State>,
-  select: (state: State) => Value,
+  key: Key,
+  select = (slice: State[Key]) => slice as Value,
 ): Value {
-  const subscribe = useIsFocused() ? store.subscribe : subscribeToNothing;
-  return useSyncExternalStore(subscribe, () => select(store.getState()));
+  const isFocused = useIsFocused();
+  const subscribe = useCallback(
+    (onChange: () => void) =>
+      store.subscribe((state, previous) => {
+        if (isFocused && state[key] !== previous[key]) onChange();
+      }),
+    [store, key, isFocused],
+  );
+  return useSyncExternalStore(subscribe, () => select(store.getState()[key]));
 }

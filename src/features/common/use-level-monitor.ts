@@ -17,7 +17,8 @@ export function useLevelMonitor(calibrationOffsetDb: number) {
   const { levelMonitor, services } = useApplication();
   const settings = useSettings();
   const isFocused = useIsFocused();
-  const { isRunning, failure } = useFocusedStore(levelMonitor.store, (state) => state);
+  const isRunning = useFocusedStore(levelMonitor.store, 'isRunning');
+  const failure = useFocusedStore(levelMonitor.store, 'failure');
 
   const rules = useMemo<MeasurementRules>(
     () => ({

@@ -17,7 +17,7 @@ const MAX_FONT_SCALE = 1.3;
 export function RecordingRow({ session }: { session: OpenSession }) {
   const { t, formatStopwatch } = useFormatter();
   const { liveStore } = useApplication().recorder;
-  const durationSec = useFocusedStore(liveStore, ({ summary }) => summary?.durationSec ?? 0);
+  const durationSec = useFocusedStore(liveStore, 'summary', (summary) => summary?.durationSec ?? 0);
   const isPaused = session.status === 'paused';
   const tone = isPaused ? 'neutral' : 'primary';
   const statusLabel = t(`home:${session.status}`);

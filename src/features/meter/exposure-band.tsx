@@ -6,8 +6,8 @@ import type { LiveState } from '@/application/recording/measurement';
 import { AppText } from '@/design-system/app-text';
 import { Band } from '@/design-system/band';
 import { DoseRing } from '@/design-system/charts/dose-ring';
-import { MetricGrid } from '@/design-system/metric-grid';
 import { spacing } from '@/design-system/tokens';
+import { useIsStacked } from '@/design-system/use-is-stacked';
 import type { OpenSession } from '@/domain/session/session';
 import { useApplication } from '@/features/common/application-context';
 import { describeCalibration } from '@/features/common/text/calibration-text';
@@ -17,13 +17,16 @@ import { TermSheet } from '@/features/knowledge/term-sheet';
 
 import { LiveFigure } from './live-figure';
 
+const FIGURE_IDS = ['projectedTwa', 'allowedTime'] as const;
+
 function LiveDoseRing() {
   const { liveStore } = useApplication().recorder;
   const { t, formatPct } = useFormatter();
   const [isExplained, setIsExplained] = useState(false);
   const dose = useFocusedStore(
     liveStore,
-    useShallow(({ summary }: LiveState) => {
+    'summary',
+    useShallow((summary: LiveState['summary']) => {
       const dosePct = summary?.dosePct ?? 0;
       return { value: formatPct(dosePct), percent: Math.ceil(dosePct) };
     }),
@@ -40,16 +43,20 @@ function LiveDoseRing() {
 export function ExposureBand({ session }: { session: OpenSession }) {
   const { liveStore } = useApplication().recorder;
   const formatter = useFormatter();
-  const breachCount = useFocusedStore(liveStore, ({ summary }) => summary?.breachCount ?? 0);
+  const isStacked = useIsStacked();
+  const breachCount = useFocusedStore(liveStore, 'summary', (summary) => summary?.breachCount ?? 0);
 
   return (
     <Band style={styles.band}>
       <LiveDoseRing />
       <View style={styles.figures}>
-        <MetricGrid>
-          <LiveFigure id="projectedTwa" liveStore={liveStore} rules={session} />
-          <LiveFigure id="allowedTime" liveStore={liveStore} rules={session} />
-        </MetricGrid>
+        <View style={isStacked ? styles.column : styles.row}>
+          {FIGURE_IDS.map((id) => (
+            <View key={id} style={!isStacked && styles.cell}>
+              <LiveFigure id={id} liveStore={liveStore} rules={session} />
+            </View>
+          ))}
+        </View>
         <AppText variant="caption" color="tertiary">
           {formatter.t('exposure:breachCount', { count: breachCount })}
           {' · '}
@@ -63,4 +70,8 @@ export function ExposureBand({ session }: { session: OpenSession }) {
 const styles = StyleSheet.create({
   band: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   figures: { flex: 1, gap: spacing.xs },
+  // Fixed columns: a MetricGrid would rewrap, and resize the chart, as the values change width.
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
+  column: { gap: spacing.xs },
+  cell: { flex: 1 },
 });

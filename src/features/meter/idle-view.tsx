@@ -1,10 +1,8 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/design-system/button';
 import { ButtonRow } from '@/design-system/button-row';
-import { Gutter } from '@/design-system/gutter';
 import { Header } from '@/design-system/header';
 import { Screen } from '@/design-system/screen';
 import { StickyActionBar } from '@/design-system/sticky-action-bar';
@@ -53,17 +51,7 @@ export function IdleView() {
         </StickyActionBar>
       }
     >
-      {isChecking ? (
-        <Gutter style={styles.quickCheck}>
-          <QuickCheck />
-        </Gutter>
-      ) : (
-        <IdleOverview />
-      )}
+      {isChecking ? <QuickCheck /> : <IdleOverview />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  quickCheck: { flexGrow: 1 },
-});

@@ -10,22 +10,28 @@ import { NO_VALUE } from '@/features/common/text/figures';
 import { useFocusedStore } from '@/features/common/use-focused-store';
 import { useFormatter } from '@/features/common/use-formatter';
 
-type LevelReadoutProps = { liveStore: LiveStore; standard: Standard; tone: Tone };
+type LevelReadoutProps = {
+  liveStore: LiveStore;
+  standard: Standard;
+  tone: Tone;
+  hasLevelBar?: boolean;
+};
 
 /** The only part of the Meter that renders between two samples. */
 export const LevelReadout = memo(function LevelReadout({
   liveStore,
   standard,
   tone,
+  hasLevelBar = true,
 }: LevelReadoutProps) {
   const { t, formatDb } = useFormatter();
-  const levelDb = useFocusedStore(liveStore, ({ level }) => level?.levelDb ?? null);
+  const levelDb = useFocusedStore(liveStore, 'level', (level) => level?.levelDb ?? null);
   const thresholdsDb = listThresholds(standard, t).map((threshold) => threshold.levelDb);
 
   return (
     <>
       <HeroReading value={levelDb === null ? NO_VALUE : formatDb(levelDb)} unit={t('units.dbA')} />
-      <LevelBar levelDb={levelDb} thresholdsDb={thresholdsDb} tone={tone} />
+      {hasLevelBar && <LevelBar levelDb={levelDb} thresholdsDb={thresholdsDb} tone={tone} />}
     </>
   );
 });

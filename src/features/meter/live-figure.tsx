@@ -19,7 +19,8 @@ export function LiveFigure({ id, liveStore, rules, hasUnit = true }: LiveFigureP
   const formatter = useFormatter();
   const { unit, ...figure } = useFocusedStore(
     liveStore,
-    useShallow(({ summary }: LiveState) =>
+    'summary',
+    useShallow((summary: LiveState['summary']) =>
       getFigure(id, summary && { ...rules, ...summary }, formatter),
     ),
   );

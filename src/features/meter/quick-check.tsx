@@ -1,10 +1,13 @@
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Gutter } from '@/design-system/gutter';
 import { Hero } from '@/design-system/hero';
 import { Note } from '@/design-system/note';
+import { StateView } from '@/design-system/state-view';
 import { getStandard } from '@/domain/exposure/standard';
 import { useApplication } from '@/features/common/application-context';
-import { MonitorFailureBanner } from '@/features/common/monitor-failure-banner';
+import { MicrophoneFailureView } from '@/features/common/microphone-failure-view';
 import { describeCalibration } from '@/features/common/text/calibration-text';
 import { useFocusedStore } from '@/features/common/use-focused-store';
 import { useFormatter } from '@/features/common/use-formatter';
@@ -22,15 +25,27 @@ export function QuickCheck() {
   const { calibration } = useStore(useApplication().calibration.store);
   const calibrationOffsetDb = calibration?.offsetDb ?? 0;
   const { liveStore, rules, failure, restart } = useLevelMonitor(calibrationOffsetDb);
-  const status = useFocusedStore(liveStore, ({ level }) => getLevelStatus(level));
-  if (failure) return <MonitorFailureBanner failure={failure} onRetry={restart} />;
+  const status = useFocusedStore(liveStore, 'level', getLevelStatus);
+
+  if (failure === 'noSignal') {
+    return (
+      <StateView
+        kind="error"
+        icon="microphoneOff"
+        title={t('meter:noSignal.title')}
+        message={t('meter:noSignal.message')}
+        action={{ label: t('retry'), onPress: restart }}
+      />
+    );
+  }
+  if (failure) return <MicrophoneFailureView failure={failure} onRetry={restart} />;
 
   // Green means "No action" elsewhere, which a few unsaved seconds cannot establish.
   const tone = status === 'ok' ? 'primary' : LEVEL_STATUS_TONES[status];
   const calibratedAt = calibration?.createdAt ?? null;
 
   return (
-    <>
+    <Gutter style={styles.readings}>
       <Hero
         tone={tone}
         caption={t(`meter:levelStatus.${status}`)}
@@ -41,6 +56,10 @@ export function QuickCheck() {
       </Hero>
       <RollingChart liveStore={liveStore} standardId={rules.standardId} />
       <Note text={t('meter:quickCheck.note')} />
-    </>
+    </Gutter>
   );
 }
+
+const styles = StyleSheet.create({
+  readings: { flexGrow: 1 },
+});

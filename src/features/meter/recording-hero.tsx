@@ -10,13 +10,17 @@ import { LevelFigures } from './level-figures';
 import { LevelReadout } from './level-readout';
 import { getLevelStatus, LEVEL_STATUS_TONES } from './level-status';
 
-type RecordingHeroProps = { session: OpenSession; pauseReason: PauseReason | null };
+type RecordingHeroProps = {
+  session: OpenSession;
+  pauseReason: PauseReason | null;
+  hasLevelBar: boolean;
+};
 
-export function RecordingHero({ session, pauseReason }: RecordingHeroProps) {
+export function RecordingHero({ session, pauseReason, hasLevelBar }: RecordingHeroProps) {
   const { liveStore } = useApplication().recorder;
   const { t, formatStopwatch } = useFormatter();
-  const status = useFocusedStore(liveStore, ({ level }) => getLevelStatus(level));
-  const durationSec = useFocusedStore(liveStore, ({ summary }) => summary?.durationSec ?? 0);
+  const status = useFocusedStore(liveStore, 'level', getLevelStatus);
+  const durationSec = useFocusedStore(liveStore, 'summary', (summary) => summary?.durationSec ?? 0);
   const duration = formatStopwatch(durationSec);
   const footer = <LevelFigures liveStore={liveStore} rules={session} />;
 
@@ -42,7 +46,12 @@ export function RecordingHero({ session, pauseReason }: RecordingHeroProps) {
       trailingText={t('meter:recordingTime', { duration })}
       footer={footer}
     >
-      <LevelReadout liveStore={liveStore} standard={getStandard(session.standardId)} tone={tone} />
+      <LevelReadout
+        hasLevelBar={hasLevelBar}
+        liveStore={liveStore}
+        standard={getStandard(session.standardId)}
+        tone={tone}
+      />
     </Hero>
   );
 }

@@ -58,7 +58,11 @@ export function RecordingView({ session, pauseReason, onMark }: RecordingViewPro
     >
       <Gutter style={styles.readings}>
         <SaveErrorBanner />
-        <RecordingHero session={session} pauseReason={pauseReason} />
+        <RecordingHero
+          session={session}
+          pauseReason={pauseReason}
+          hasLevelBar={chart === 'level'}
+        />
         {chart === 'level' ? (
           <RollingChart liveStore={liveStore} standardId={session.standardId} />
         ) : (

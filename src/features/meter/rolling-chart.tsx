@@ -10,7 +10,7 @@ type RollingChartProps = { liveStore: LiveStore; standardId: StandardId };
 /** The last 60 measured seconds, on a time axis whose zero is now. */
 export function RollingChart({ liveStore, standardId }: RollingChartProps) {
   const { t, formatDb } = useFormatter();
-  const samples = useFocusedStore(liveStore, (state) => state.recentSamples);
+  const samples = useFocusedStore(liveStore, 'recentSamples');
   const levelsDb = samples.map((sample) => sample.laeq1s);
   const points = levelsDb.map((maxDb, index) => {
     const startT = index - levelsDb.length;

@@ -1,15 +1,14 @@
 import type { MicrophoneFailure } from '@/application/ports/level-source';
 import { Banner } from '@/design-system/banner';
-
-import { useApplication } from './application-context';
-import { useFormatter } from './use-formatter';
+import { useApplication } from '@/features/common/application-context';
+import { useFormatter } from '@/features/common/use-formatter';
 
 type MonitorFailureBannerProps = {
   failure: MicrophoneFailure | 'noSignal';
   onRetry: () => unknown;
 };
 
-/** Why there is no live level, on a screen that stays usable without one. */
+/** Why there is no live level, while the form below stays usable for a manual offset. */
 export function MonitorFailureBanner({ failure, onRetry }: MonitorFailureBannerProps) {
   const { device } = useApplication().services;
   const { t } = useFormatter();
