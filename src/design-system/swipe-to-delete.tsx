@@ -11,6 +11,8 @@ type SwipeToDeleteProps = {
   /** A row with an opaque background, which must also offer deletion without a gesture. */
   children: ReactNode;
   isEnabled: boolean;
+  /** The row must ignore presses meanwhile: its Pressable is outside the gesture system. */
+  onSwipingChange: (isSwiping: boolean) => void;
   /** Asks for confirmation. The row stays open until the promise settles. */
   onDelete: () => Promise<unknown>;
 };
@@ -29,7 +31,12 @@ function DeleteIndicator() {
 
 const renderDeleteIndicator = () => <DeleteIndicator />;
 
-export function SwipeToDelete({ children, isEnabled, onDelete }: SwipeToDeleteProps) {
+export function SwipeToDelete({
+  children,
+  isEnabled,
+  onSwipingChange,
+  onDelete,
+}: SwipeToDeleteProps) {
   const swipeable = useRef<SwipeableMethods>(null);
 
   return (
@@ -38,6 +45,8 @@ export function SwipeToDelete({ children, isEnabled, onDelete }: SwipeToDeletePr
       enabled={isEnabled}
       overshootRight={false}
       renderRightActions={renderDeleteIndicator}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
+      onSwipeableClose={() => onSwipingChange(false)}
       onSwipeableWillOpen={() => onDelete().finally(() => swipeable.current?.close())}
     >
       {children}

@@ -12,6 +12,13 @@ export const scenes: Scenes = {
       await app.fill(app.t('home:search'), 'turbine');
     },
   },
+  filtered: {
+    async prepare(app) {
+      await app.loadSampleData();
+      await app.press(app.t('home:statusFilter'));
+      await app.press(app.t('exposure:status.ok'));
+    },
+  },
   recording: {
     async prepare(app) {
       await app.loadSampleData();

@@ -18,17 +18,21 @@ export function EmptyListView({ hasSessions, isRecording, onClearFilter }: Empty
       />
     );
   }
-  if (isRecording) {
-    return <StateView title={t('home:empty.title')} message={t('home:empty.recording')} />;
-  }
+
+  const startAction = {
+    icon: 'add',
+    label: t('home:empty.action'),
+    onPress: () => router.push('/new-session'),
+  } as const;
   return (
     <StateView
       title={t('home:empty.title')}
-      message={t('home:empty.message')}
-      action={{
-        icon: 'add',
-        label: t('home:empty.action'),
-        onPress: () => router.push('/new-session'),
+      message={t(isRecording ? 'home:empty.recording' : 'home:empty.message')}
+      action={isRecording ? undefined : startAction}
+      secondaryAction={{
+        icon: 'tasks',
+        label: t('home:dailyExposure'),
+        onPress: () => router.push('/assessments'),
       }}
     />
   );

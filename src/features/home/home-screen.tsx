@@ -10,6 +10,7 @@ import { useIsKeyboardVisible } from '@/design-system/use-is-keyboard-visible';
 import { MIN_COMPARED_SESSION_COUNT } from '@/domain/comparison/session-comparison';
 import { useApplication } from '@/features/common/application-context';
 import { NoticeBanners } from '@/features/common/notice-banners';
+import { QueryView } from '@/features/common/query-view';
 import { useFormatter } from '@/features/common/use-formatter';
 import { useQuery } from '@/features/common/use-query';
 import { SaveErrorBanner } from '@/features/storage/save-error-banner';
@@ -32,7 +33,7 @@ export function HomeScreen() {
   const openSession = useStore(recorder.store, (state) => state.session);
   const isKeyboardVisible = useIsKeyboardVisible();
   const selection = useSelection();
-  const [chosenFilter, setFilter] = useState(NO_FILTER);
+  const [filter, setFilter] = useState(NO_FILTER);
 
   const latestQuery = useQuery(
     useCallback(() => library.listSessions(NO_FILTER, LATEST_PAGE), [library]),
@@ -41,7 +42,36 @@ export function HomeScreen() {
   const [latestSession] = latestSessions;
   const hasSessions = latestSession !== undefined;
   const canCompare = latestSessions.length >= MIN_COMPARED_SESSION_COUNT;
-  const filter = hasSessions ? chosenFilter : NO_FILTER;
+
+  // A filter left over from deleted sessions would hide the next one.
+  if (!hasSessions && filter !== NO_FILTER) setFilter(NO_FILTER);
+
+  function renderList() {
+    return (
+      <SessionList
+        filter={filter}
+        selection={selection}
+        canRepeat={!openSession}
+        header={
+          <View style={styles.listHeader}>
+            <SaveErrorBanner />
+            <NoticeBanners />
+            {hasSessions && <ListFilters filter={filter} onChange={setFilter} />}
+            {hasSessions && !selection.sessionIds && (
+              <HomeTools filter={filter} canCompare={canCompare} onCompare={selection.start} />
+            )}
+          </View>
+        }
+        emptyView={
+          <EmptyListView
+            hasSessions={hasSessions}
+            isRecording={openSession !== null}
+            onClearFilter={() => setFilter(NO_FILTER)}
+          />
+        }
+      />
+    );
+  }
 
   function renderFooter() {
     if (isKeyboardVisible) return null;
@@ -63,32 +93,11 @@ export function HomeScreen() {
   return (
     <Screen isScrollable={false} header={header} footer={renderFooter()}>
       {openSession && <RecordingRow session={openSession} />}
-      <SessionList
-        filter={filter}
-        selection={selection}
-        canRepeat={!openSession}
-        header={
-          <View style={styles.listHeader}>
-            <SaveErrorBanner />
-            <NoticeBanners />
-            {!selection.sessionIds && (
-              <HomeTools onCompare={canCompare ? selection.start : undefined} />
-            )}
-            {hasSessions && <ListFilters filter={filter} onChange={setFilter} />}
-          </View>
-        }
-        emptyView={
-          <EmptyListView
-            hasSessions={hasSessions}
-            isRecording={openSession !== null}
-            onClearFilter={() => setFilter(NO_FILTER)}
-          />
-        }
-      />
+      <QueryView query={latestQuery}>{renderList}</QueryView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  listHeader: { gap: spacing.sm },
+  listHeader: { gap: spacing.md, paddingBottom: spacing.xs },
 });

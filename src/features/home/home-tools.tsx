@@ -1,35 +1,54 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import type { SessionFilter } from '@/application/ports/storage';
+import { Band } from '@/design-system/band';
 import { Button } from '@/design-system/button';
 import { spacing } from '@/design-system/tokens';
+import { useIsLargeText } from '@/design-system/use-is-stacked';
 import { useFormatter } from '@/features/common/use-formatter';
+import { useCsvExport } from '@/features/export/use-csv-export';
 
-/** `onCompare` is omitted while there are too few sessions to compare. */
-export function HomeTools({ onCompare }: { onCompare?: () => void }) {
+type HomeToolsProps = { filter: SessionFilter; canCompare: boolean; onCompare: () => void };
+
+/** The actions that work on several sessions. The export contains those that match `filter`. */
+export function HomeTools({ filter, canCompare, onCompare }: HomeToolsProps) {
   const { t } = useFormatter();
+  const { exportRegister } = useCsvExport();
+  const isLargeText = useIsLargeText();
+  const buttonProps = {
+    variant: 'text',
+    iconPosition: isLargeText ? 'start' : 'top',
+    style: isLargeText ? undefined : styles.tool,
+  } as const;
 
   return (
-    <View style={styles.tools}>
+    <Band style={isLargeText ? styles.column : styles.row}>
       <Button
-        variant="text"
+        {...buttonProps}
         icon="tasks"
         label={t('home:dailyExposure')}
         onPress={() => router.push('/assessments')}
       />
-      {onCompare && (
-        <Button variant="text" icon="compare" label={t('home:compare')} onPress={onCompare} />
-      )}
-    </View>
+      <Button
+        {...buttonProps}
+        icon="compare"
+        label={t('home:compare')}
+        isDisabled={!canCompare}
+        onPress={onCompare}
+      />
+      <Button
+        {...buttonProps}
+        icon="csv"
+        label={t('home:exportRegister')}
+        onPress={() => exportRegister(filter)}
+      />
+    </Band>
   );
 }
 
 const styles = StyleSheet.create({
-  tools: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.xxl,
-    paddingHorizontal: spacing.gutter,
-  },
+  row: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.xs },
+  column: { alignItems: 'flex-start', gap: 0, paddingVertical: spacing.xs },
+  tool: { flexGrow: 1, flexShrink: 1, justifyContent: 'flex-start', paddingTop: spacing.xs + 2 },
 });

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 
 import { ActionSheet } from '@/design-system/action-sheet';
 import { DataRow } from '@/design-system/data-row';
@@ -7,6 +7,7 @@ import { Metric } from '@/design-system/metric';
 import { MetricGrid } from '@/design-system/metric-grid';
 import { Note } from '@/design-system/note';
 import { SwipeToDelete } from '@/design-system/swipe-to-delete';
+import { useIsNarrow } from '@/design-system/use-is-stacked';
 import type { Session } from '@/domain/session/session';
 import { getStatusTone } from '@/features/common/status-tone';
 import { useFormatter } from '@/features/common/use-formatter';
@@ -34,6 +35,8 @@ export const SessionRow = memo(function SessionRow({
   const { t } = formatter;
   const deleteSession = useDeleteSession();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const isSwiping = useRef(false);
+  const isNarrow = useIsNarrow();
   const text = describeSessionRow(session, formatter);
 
   const repeatAction = {
@@ -56,8 +59,20 @@ export const SessionRow = memo(function SessionRow({
   const allActions = [...(canRepeat ? [repeatAction] : []), compareAction, deleteAction];
   const actions = isSelecting ? [] : allActions;
 
+  function openSession(): void {
+    if (!isSwiping.current) router.push(`/session/${session.id}`);
+  }
+
+  function openMenu(): void {
+    if (!isSwiping.current) setIsMenuOpen(true);
+  }
+
   return (
-    <SwipeToDelete isEnabled={!isSelecting} onDelete={deleteAction.onPress}>
+    <SwipeToDelete
+      isEnabled={!isSelecting}
+      onSwipingChange={(value) => (isSwiping.current = value)}
+      onDelete={deleteAction.onPress}
+    >
       <DataRow
         tone={getStatusTone(text.status)}
         title={session.name}
@@ -70,10 +85,10 @@ export const SessionRow = memo(function SessionRow({
         }
         isChecked={isChecked}
         isDisabled={isDisabled}
-        onPress={isSelecting ? compareAction.onPress : () => router.push(`/session/${session.id}`)}
-        onLongPress={isSelecting ? undefined : () => setIsMenuOpen(true)}
+        onPress={isSelecting ? compareAction.onPress : openSession}
+        onLongPress={isSelecting ? undefined : openMenu}
       >
-        <MetricGrid columnCount={3}>
+        <MetricGrid columnCount={isNarrow || isSelecting ? undefined : text.figures.length}>
           {text.figures.map(({ label, value }) => (
             <Metric key={label} isInline label={label} value={value} />
           ))}

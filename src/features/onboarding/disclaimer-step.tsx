@@ -6,15 +6,15 @@ import { Gutter } from '@/design-system/gutter';
 import { Icon } from '@/design-system/icon';
 import { Note } from '@/design-system/note';
 import { spacing } from '@/design-system/tokens';
-import { useIsStacked } from '@/design-system/use-is-stacked';
+import { useIsLargeText } from '@/design-system/use-is-stacked';
 import { useFormatter } from '@/features/common/use-formatter';
 
 import { LevelIllustration } from './level-illustration';
 
 export function DisclaimerStep() {
   const { t } = useFormatter();
-  // With little room, the disclaimer takes the illustration's space so that it is in view.
-  const isStacked = useIsStacked();
+  // With large text, the disclaimer takes the illustration's space so that it is in view.
+  const isLargeText = useIsLargeText();
 
   return (
     <>
@@ -22,7 +22,7 @@ export function DisclaimerStep() {
         <AppText role="heading" variant="display">
           {t('onboarding:headline')}
         </AppText>
-        {!isStacked && <LevelIllustration />}
+        {!isLargeText && <LevelIllustration />}
       </Gutter>
       <Band style={styles.disclaimer}>
         <View style={styles.titleLine}>

@@ -48,7 +48,7 @@ export function LevelIllustration() {
 const styles = StyleSheet.create({
   illustration: {
     flex: 1,
-    minHeight: 120,
+    minHeight: 80,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.xs / 2,
     borderBottomWidth: sizes.hairline,
   },
   bar: { width: 7, borderRadius: 2 },

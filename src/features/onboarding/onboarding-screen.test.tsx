@@ -1,0 +1,35 @@
+import { screen } from '@testing-library/react-native';
+
+import { press } from '@test/support/interactions';
+import { renderApp } from '@test/support/render-app';
+
+const FIRST_LAUNCH = { settings: { disclaimerAccepted: false } };
+
+it('requires a mode before it continues', async () => {
+  await renderApp(FIRST_LAUNCH);
+  await press('I understand');
+  expect(screen.getByLabelText('Continue')).toBeDisabled();
+});
+
+it('keeps the chosen mode after going back to the disclaimer', async () => {
+  await renderApp(FIRST_LAUNCH);
+  await press('I understand');
+  await press(/^Facility/);
+
+  await press('Back');
+  await press('I understand');
+
+  expect(screen.getByLabelText(/^Facility/)).toBeChecked();
+});
+
+it("stores the standard of the device's region as the default", async () => {
+  const app = await renderApp({
+    ...FIRST_LAUNCH,
+    beforeLaunch: ({ device }) => (device.state.locale.regionCode = 'BR'),
+  });
+  await press('I understand');
+  await press(/^Construction/);
+  await press('Continue');
+
+  expect(app.application.settings.store.getState().defaultStandardId).toBe('nr15');
+});
