@@ -23,6 +23,8 @@ test.each([
   ['twa', { twaDb: 79.9 }, 'Below 80'],
   ['twa', { twaDb: null, doseThreshold: 'actionLevel' }, 'Below 85'],
   ['twa', { twaDb: 71.2, standardId: 'eu' }, '71.2'],
+  ['twa', { twaDb: 77.8, overloadSec: 1 }, '77.8'],
+  ['twa', { twaDb: null, overloadSec: 1 }, '—'],
   ['dose', {}, '0.42'],
   ['shiftDose', {}, '200'],
   ['allowedTime', {}, '4 h'],

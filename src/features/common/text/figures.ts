@@ -61,6 +61,8 @@ function formatFigureValue(id: FigureId, result: SessionResult, formatter: Forma
     case 'twaShort':
     case 'projectedTwa':
       if (isTooShortForTwa(result.durationSec)) return { value: NO_VALUE, isExact: false };
+      // "Below 80" is an upper bound, which does not hold after an overload.
+      if (result.overloadSec > 0) return formatTwa(result.twaDb, null, formatter);
       return formatTwa(result.twaDb, getThresholdDb(standard, result.doseThreshold), formatter);
     case 'shiftDose':
       if (isTooShortForTwa(result.durationSec)) return { value: NO_VALUE, isExact: false };
