@@ -6,6 +6,10 @@ import type { Scene, Scenes } from '@dev/screenshots/scene';
 const LONG_TEXT =
   'Hydraulic press line with the acoustic enclosure removed for maintenance, measured at the operator position beside the second conveyor while both extraction fans and the compressor were running';
 
+function getTimeline(app: AppDriver) {
+  return app.page.getByRole('img', { name: /\d\d:\d\d/ });
+}
+
 async function openSample(app: AppDriver, path: string): Promise<void> {
   await app.loadSampleData();
   await app.navigate(`/session/${path}`);
@@ -14,6 +18,7 @@ async function openSample(app: AppDriver, path: string): Promise<void> {
 async function openScript(app: AppDriver, script: SessionScript, subpath = ''): Promise<void> {
   const { id } = await app.page.evaluate((script) => window.decimark.addSession(script), script);
   await app.navigate(`/session/${id}${subpath}`);
+  await getTimeline(app).waitFor();
 }
 
 function createSampleScene(path: string, isFullHeight = false): Scene {
@@ -79,7 +84,7 @@ export const scenes: Scenes = {
   readout: {
     async prepare(app) {
       await openSample(app, 'grinder');
-      await app.page.getByRole('img', { name: /\d\d:\d\d/ }).click();
+      await getTimeline(app).click();
     },
   },
   recovered: {
@@ -119,7 +124,7 @@ export const scenes: Scenes = {
   'events-note': {
     async prepare(app) {
       await selectMark(app);
-      await app.press(app.t('detail:events.editNote'));
+      await app.press(`${app.t('detail:events.editNote')}, Disc changed`);
     },
   },
   'events-thousands': { prepare: (app) => openScript(app, createTwelveHourScript(), '/events') },

@@ -27,6 +27,7 @@ export function LevelPlot({ geometry, size, formatTime }: LevelPlotProps) {
           height={plot.bottom - plot.top}
           fill={colors.text}
           fillOpacity={0.16}
+          stroke={colors.text}
         />
       )}
       {/* Reversed, so that the limit is drawn over an action level that equals it. */}

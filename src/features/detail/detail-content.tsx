@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
 
 import { Gutter } from '@/design-system/gutter';
+import { SectionHeader } from '@/design-system/section-header';
 import { spacing } from '@/design-system/tokens';
 import { getStandard } from '@/domain/exposure/standard';
 import type { SessionEvent } from '@/domain/session/session-event';
@@ -53,7 +54,12 @@ export function DetailContent({ detail }: { detail: SessionDetail }) {
       contentContainerStyle={styles.content}
     >
       <ResultSummary session={session} verdict={verdict} />
-      {isRoomFirst && roomSection}
+      {isRoomFirst && roomSection && (
+        <>
+          {roomSection}
+          <SectionHeader variant="heading" title={t('detail:timeline.title')} />
+        </>
+      )}
       <Gutter
         onLayout={({ nativeEvent }) => {
           timelineY.current = nativeEvent.layout.y;
@@ -70,5 +76,5 @@ export function DetailContent({ detail }: { detail: SessionDetail }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingBottom: spacing.xl },
+  content: { gap: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xl },
 });

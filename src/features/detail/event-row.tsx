@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/design-system/button';
 import type { IconName } from '@/design-system/icon';
+import { IconButton } from '@/design-system/icon-button';
 import { MenuRow } from '@/design-system/menu-row';
-import { colors, sizes, spacing, type Tone } from '@/design-system/tokens';
+import { colors, spacing, type Tone } from '@/design-system/tokens';
 import type { EventType, SessionEvent } from '@/domain/session/session-event';
 import { useFormatter } from '@/features/common/use-formatter';
 
@@ -31,35 +31,38 @@ type EventRowProps = {
 
 export function EventRow({ event, detail, isSelected, onSelect, onEditNote }: EventRowProps) {
   const formatter = useFormatter();
+  const { title, caption, value } = describeEvent(event, detail, formatter);
 
   return (
-    <>
-      <MenuRow
-        {...describeEvent(event, detail, formatter)}
-        {...APPEARANCES[event.type]}
-        accessory="none"
-        isHighlighted={isSelected}
-        onPress={() => onSelect(isSelected ? null : event)}
-      />
-      {isSelected && event.type === 'mark' && (
-        <View style={styles.actions}>
-          <Button
-            variant="text"
+    <View style={[styles.row, isSelected && styles.selected]}>
+      <View style={styles.summary}>
+        <MenuRow
+          {...APPEARANCES[event.type]}
+          title={title}
+          caption={caption}
+          value={value}
+          accessory="none"
+          isHighlighted={isSelected}
+          onPress={() => onSelect(isSelected ? null : event)}
+        />
+      </View>
+      {event.type === 'mark' && (
+        <View style={styles.editButton}>
+          <IconButton
             icon="edit"
-            label={formatter.t('detail:events.editNote')}
+            color="primary"
+            accessibilityLabel={`${formatter.t('detail:events.editNote')}, ${title}`}
             onPress={() => onEditNote(event)}
           />
         </View>
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: {
-    alignItems: 'flex-start',
-    marginTop: -spacing.sm,
-    paddingLeft: spacing.gutter + sizes.icon + spacing.md,
-    backgroundColor: colors.surfaceSelected,
-  },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  selected: { backgroundColor: colors.surfaceSelected },
+  summary: { flex: 1 },
+  editButton: { marginLeft: -spacing.md, marginRight: spacing.xs },
 });

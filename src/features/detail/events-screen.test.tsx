@@ -50,8 +50,7 @@ it.each([
 ])('saves %j as the note of a mark', async (text, expectedTitle) => {
   await renderEvents(1);
 
-  await press(/^Door opened/);
-  await press('Edit note');
+  await press('Edit note, Door opened');
   await fill(/^Note/, text);
   await press('Save');
 

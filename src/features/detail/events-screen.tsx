@@ -6,7 +6,7 @@ import { Gutter } from '@/design-system/gutter';
 import { Header } from '@/design-system/header';
 import { Screen } from '@/design-system/screen';
 import { StateView } from '@/design-system/state-view';
-import { colors, sizes } from '@/design-system/tokens';
+import { colors, sizes, spacing } from '@/design-system/tokens';
 import { LISTED_EVENT_TYPES, type SessionEvent } from '@/domain/session/session-event';
 import { useApplication } from '@/features/common/application-context';
 import { goBack } from '@/features/common/go-back';
@@ -59,7 +59,7 @@ function EventBrowser({ detail }: { detail: SessionDetail }) {
       isScrollable={false}
       header={<Header title={t('detail:events.title')} onBack={goBack} />}
     >
-      <Gutter>
+      <Gutter style={styles.timeline}>
         <Timeline detail={detail} selectedEvent={selectedEvent} />
       </Gutter>
       <ChipGroup
@@ -104,7 +104,8 @@ function EventBrowser({ detail }: { detail: SessionDetail }) {
 }
 
 const styles = StyleSheet.create({
-  list: { borderTopWidth: sizes.hairline, borderColor: colors.hairline },
+  timeline: { paddingBottom: spacing.sm },
+  list: { marginTop: spacing.xs, borderTopWidth: sizes.hairline, borderColor: colors.hairline },
   row: {
     borderBottomWidth: sizes.hairline,
     borderColor: colors.hairline,
