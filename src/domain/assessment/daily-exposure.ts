@@ -1,11 +1,10 @@
-import { convertEnergyToDb, roundDb } from '@/domain/acoustics/decibels';
-import { calculateTwaDb, type ExposurePeriod } from '@/domain/exposure/dose';
+import { calculateTwaDb } from '@/domain/exposure/dose';
 import type { ShiftExposure } from '@/domain/exposure/shift-exposure';
 import { getStandard, type Standard } from '@/domain/exposure/standard';
 import { decideVerdict, type ExposureLevels } from '@/domain/exposure/verdict';
 
-import { type Assessment, sumDurationsSec, type Task } from './assessment';
-import { assessTask, calculateDailyEnergy, type TaskExposure } from './task-exposure';
+import { type Assessment, sumDurationsSec } from './assessment';
+import { assessTask, type TaskExposure } from './task-exposure';
 
 export type DailyExposure = ShiftExposure &
   ExposureLevels & {
@@ -15,24 +14,9 @@ export type DailyExposure = ShiftExposure &
     durationSec: number;
     dosePct: number;
     exposurePoints: number;
-    /** A-weighted energy level normalized to 8 h. Unlike `twaDb`, it has no threshold. */
-    dailyLeqDb: number;
-    /** The C-weighted equivalent of `dailyLeqDb`; null when any task has a typed level. */
-    dailyLceqDb: number | null;
     isOverloaded: boolean;
     hasShortRecording: boolean;
   };
-
-function calculateDailyLevelDb(periods: readonly ExposurePeriod[]): number {
-  return roundDb(convertEnergyToDb(calculateDailyEnergy(periods)));
-}
-
-function calculateDailyLceqDb(tasks: readonly Task[]): number | null {
-  const periods = tasks.flatMap(({ source, durationSec }) =>
-    source.type === 'recorded' ? [{ levelDb: source.lceqDb, durationSec }] : [],
-  );
-  return periods.length === tasks.length ? calculateDailyLevelDb(periods) : null;
-}
 
 /** Null without tasks: an empty day has no verdict. */
 export function assessDailyExposure(
@@ -62,8 +46,6 @@ export function assessDailyExposure(
     durationSec: sumDurationsSec(assessment.tasks),
     dosePct,
     exposurePoints: tasks.reduce((sum, task) => sum + task.exposurePoints, 0),
-    dailyLeqDb: calculateDailyLevelDb(tasks.flatMap((task) => task.periods)),
-    dailyLceqDb: calculateDailyLceqDb(assessment.tasks),
     isOverloaded,
     hasShortRecording,
   };

@@ -26,11 +26,14 @@ export type TaskExposure = Omit<ExposureLevels, 'twaDb'> & {
   isTooShort: boolean;
 };
 
-/** Mean energy of `periods` over 8 h, the basis of LEX,8h (ISO 9612:2009, clause 9.4). */
-export function calculateDailyEnergy(periods: readonly ExposurePeriod[]): number {
+/** Points = 100 · (T / 8 h) · 10^((L − 85) / 10), summed over `periods`. */
+function calculateExposurePoints(periods: readonly ExposurePeriod[]): number {
   return periods.reduce(
     (sum, { levelDb, durationSec }) =>
-      sum + (convertDbToEnergy(levelDb) * durationSec) / CRITERION_DURATION_SEC,
+      sum +
+      100 *
+        (durationSec / CRITERION_DURATION_SEC) *
+        convertDbToEnergy(levelDb - POINTS_REFERENCE_DB),
     0,
   );
 }
@@ -64,12 +67,11 @@ function getTaskLevels({ source, durationSec }: Task) {
  */
 export function assessTask(task: Task, standard: Standard): TaskExposure {
   const levels = getTaskLevels(task);
-  const energy = calculateDailyEnergy(levels.periods);
   return {
     ...levels,
     task,
     dosePct: calculateDosePct(levels.periods, standard, standard.thresholdDb),
-    exposurePoints: (100 * energy) / convertDbToEnergy(POINTS_REFERENCE_DB),
+    exposurePoints: calculateExposurePoints(levels.periods),
     isOverCeiling: decideVerdict({ ...levels, twaDb: null }, standard) === 'overLimit',
   };
 }

@@ -1,23 +1,36 @@
-import { useSettings } from '@/features/common/application-context';
+import { useLocalSearchParams } from 'expo-router';
+import { useCallback } from 'react';
+
+import { useApplication } from '@/features/common/application-context';
+import { RecordScreen } from '@/features/common/record-screen';
 import { useFormatter } from '@/features/common/use-formatter';
+import { useQuery } from '@/features/common/use-query';
 import { ReportPreviewScreen } from '@/features/report/report-preview-screen';
 
 import { renderAssessmentReport } from './assessment-report';
-import { AssessmentRoute } from './assessment-route';
+import { loadAssessmentReport } from './load-assessment-report';
 
 export function AssessmentReportScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const application = useApplication();
   const { t } = useFormatter();
-  const { inspectorName, companyName } = useSettings();
+  const query = useQuery(
+    useCallback(() => loadAssessmentReport(application, id), [application, id]),
+  );
 
   return (
-    <AssessmentRoute title={t('report:preview.title')}>
-      {(assessment) => (
+    <RecordScreen
+      query={query}
+      title={t('report:preview.title')}
+      notFoundTitle={t('assessment:notFound')}
+    >
+      {(report) => (
         <ReportPreviewScreen
-          name={assessment.name}
-          data={{ assessment, inspectorName, companyName }}
+          name={report.assessment.name}
+          data={report}
           renderReport={renderAssessmentReport}
         />
       )}
-    </AssessmentRoute>
+    </RecordScreen>
   );
 }

@@ -1,11 +1,11 @@
 import type { Formatter } from '@/application/localization/formatter';
 import type { PrintDocument } from '@/application/ports/export';
-import type { Assessment } from '@/domain/assessment/assessment';
 import { assessDailyExposure, type DailyExposure } from '@/domain/assessment/daily-exposure';
 import { calculatePelDosePct } from '@/domain/exposure/dose';
 import { getStandard } from '@/domain/exposure/standard';
-import type { Settings } from '@/domain/settings';
+import { getAssessmentNoise } from '@/domain/protector/protector-noise';
 import { listStandardParameters } from '@/features/common/text/standard-parameters';
+import { renderProtectorSection } from '@/features/protector/protector-section';
 import type { HtmlContent } from '@/features/report/html';
 import { renderDocument, type ReportContext } from '@/features/report/report-document';
 import {
@@ -28,10 +28,7 @@ import {
   listDoseFigures,
   qualifyLabel,
 } from './assessment-text';
-
-type AssessmentReportData = Pick<Settings, 'inspectorName' | 'companyName'> & {
-  assessment: Assessment;
-};
+import type { AssessmentReport } from './load-assessment-report';
 
 /** More tasks than this move to the next page, so that the disclaimer stays on page 1. */
 const MAX_SUMMARY_TASK_COUNT = 6;
@@ -53,7 +50,7 @@ function listReportFigures(exposure: DailyExposure, formatter: Formatter) {
 }
 
 function renderResult(
-  assessment: Assessment,
+  { assessment, protectorCheck }: AssessmentReport,
   exposure: DailyExposure,
   formatter: Formatter,
 ): { summary: HtmlContent; details: HtmlContent } {
@@ -81,6 +78,7 @@ function renderResult(
     ],
     details: [
       !isTaskTableShort && taskSection,
+      renderProtectorSection(protectorCheck, getAssessmentNoise(assessment), formatter),
       recordingTable &&
         renderSection(t('assessment:report.recordings'), recordingTable, { isBreakable: true }),
       renderSection(
@@ -96,13 +94,14 @@ function renderResult(
 }
 
 export function renderAssessmentReport(
-  { assessment, inspectorName, companyName }: AssessmentReportData,
+  report: AssessmentReport,
   context: ReportContext,
 ): PrintDocument {
+  const { assessment, inspectorName, companyName } = report;
   const { formatter } = context;
   const { t } = formatter;
   const exposure = assessDailyExposure(assessment);
-  const result = exposure && renderResult(assessment, exposure, formatter);
+  const result = exposure && renderResult(report, exposure, formatter);
   const fields = renderFields([
     { label: t('exposure:parameter.standard'), value: getStandard(assessment.standardId).citation },
     {

@@ -7,7 +7,6 @@ import { Button } from '@/design-system/button';
 import { ButtonRow } from '@/design-system/button-row';
 import { Gutter } from '@/design-system/gutter';
 import { Header } from '@/design-system/header';
-import { MenuRow } from '@/design-system/menu-row';
 import { Note } from '@/design-system/note';
 import { Screen } from '@/design-system/screen';
 import { Section } from '@/design-system/section';
@@ -16,11 +15,13 @@ import { StateView } from '@/design-system/state-view';
 import { StickyActionBar } from '@/design-system/sticky-action-bar';
 import type { Assessment } from '@/domain/assessment/assessment';
 import { assessDailyExposure, type DailyExposure } from '@/domain/assessment/daily-exposure';
+import { getAssessmentNoise } from '@/domain/protector/protector-noise';
 import { useApplication } from '@/features/common/application-context';
 import { goBack } from '@/features/common/go-back';
 import { StandardPicker } from '@/features/common/standard-picker';
 import { useFormatter } from '@/features/common/use-formatter';
 import { useSave } from '@/features/common/use-save';
+import { ProtectorRow } from '@/features/protector/protector-row';
 
 import { AssessmentMenu } from './assessment-menu';
 import { AssessmentRoute } from './assessment-route';
@@ -42,6 +43,7 @@ function AssessmentView({ assessment }: { assessment: Assessment }) {
   const save = useSave();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const exposure = assessDailyExposure(assessment);
+  const noise = getAssessmentNoise(assessment);
   const { id } = assessment;
 
   return (
@@ -92,13 +94,7 @@ function AssessmentView({ assessment }: { assessment: Assessment }) {
           value={assessment.standardId}
           onSelect={(standardId) => void save(() => assessments.updateSetup(id, { standardId }))}
         />
-        {exposure && (
-          <MenuRow
-            icon="protector"
-            title={t('assessment:protector')}
-            onPress={() => router.push(`/assessment/${id}/protector`)}
-          />
-        )}
+        {noise && <ProtectorRow owner={{ type: 'assessment', id }} noise={noise} />}
       </Section>
       {exposure && <NextSteps exposure={exposure} />}
       <AssessmentMenu
