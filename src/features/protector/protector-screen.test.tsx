@@ -1,0 +1,75 @@
+import { screen } from '@testing-library/react-native';
+
+import { addScriptedAssessment } from '@dev/sample-data/sample-assessments';
+import { addScriptedSession, expandSegments } from '@dev/sample-data/add-scripted-session';
+import { fill, navigate, press, runAction } from '@test/support/interactions';
+import { renderApp } from '@test/support/render-app';
+
+const ROW_LABEL = /^Hearing protector check/;
+
+function renderSession() {
+  const levels = expandSegments([{ levelDb: 98, durationSec: 20 }]);
+  return renderApp({
+    url: '/session/press',
+    seed: (application) => addScriptedSession(application, { id: 'press', levels }),
+  });
+}
+
+it('checks a protector for an inspection, keeps it and prints it', async () => {
+  const app = await renderSession();
+  await press(ROW_LABEL);
+  await fill('NRR of the protector', ' 25,0 ');
+  await fill('Make and model', 'Yellow <b>foam</b>');
+
+  expect(screen.getByLabelText('Under the protector 89.0 dB(A)')).toBeOnTheScreen();
+  expect(screen.getByLabelText('By Appendix B 80.0 dB(A)')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Lowest rating NRR 33')).toBeOnTheScreen();
+  expect(screen.getByText(/meets OSHA's minimum of 90/)).toBeOnTheScreen();
+
+  await press('Save');
+  expect(screen.getByLabelText(/NRR 25 · Insufficient$/)).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Limit exceeded' })).toBeOnTheScreen();
+
+  await app.restartApp({ url: '/session/press/report' });
+  expect(screen.getByLabelText('Report pages')).toHaveTextContent(
+    /Insufficient.*89\.0.*Yellow &lt;b&gt;foam/,
+  );
+});
+
+it('rejects a rating beyond the scale and removes a saved check', async () => {
+  await renderSession();
+  await press(ROW_LABEL);
+  await fill('NRR of the protector', '250');
+  await press('Save');
+  expect(screen.getByText('Enter a value between 0 and 35.')).toBeOnTheScreen();
+
+  await fill('NRR of the protector', '33');
+  await press('Save');
+  await press(/NRR 33 · Adequate$/);
+  await press('Remove check');
+  await press('Delete');
+  expect(screen.getByLabelText('Hearing protector check, Not checked')).toBeOnTheScreen();
+});
+
+it('asks for the LCeq of a typed task, and again after its level changes', async () => {
+  const task = { name: 'Sawing', durationMin: 60, source: 95 };
+  const script = { id: 'joiner', name: 'Joiner', standardId: 'eu' as const };
+  const app = await renderApp({
+    url: '/assessment/joiner',
+    seed: (application) => addScriptedAssessment(application, { ...script, tasks: [task] }),
+  });
+  await press(ROW_LABEL);
+  await fill('SNR of the protector', '28');
+  await fill('Highest LCeq of the typed tasks', '97');
+  expect(screen.getByLabelText('Under the protector 73.0 dB(A)')).toBeOnTheScreen();
+
+  await press('Save');
+  await press('Export PDF');
+  expect(screen.getByLabelText('Report pages')).toHaveTextContent(/Adequate.*73\.0.*SNR 28/);
+
+  await navigate('/assessment/joiner');
+  await runAction(() =>
+    addScriptedAssessment(app.application, { ...script, tasks: [{ ...task, source: 104 }] }),
+  );
+  expect(screen.getByLabelText(/^Hearing protector check, Enter the LCeq/)).toBeOnTheScreen();
+});
