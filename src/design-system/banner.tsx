@@ -19,7 +19,8 @@ const TONE_ICONS: Record<Tone, IconName> = {
 type BannerProps = {
   tone: Tone;
   title?: string;
-  message: string;
+  /** An array gives one paragraph per item. */
+  message: string | readonly string[];
   icon?: IconName;
   action?: ButtonAction;
   onDismiss?: () => void;
@@ -37,7 +38,8 @@ export function Banner({
   shouldAnnounce = false,
 }: BannerProps) {
   const { t } = useTranslation('common');
-  useAnnouncement(shouldAnnounce ? [title, message].filter(Boolean).join('\n') : undefined);
+  const paragraphs = [message].flat();
+  useAnnouncement(shouldAnnounce ? [title, ...paragraphs].filter(Boolean).join('\n') : undefined);
 
   return (
     <View
@@ -54,9 +56,13 @@ export function Banner({
               {title}
             </AppText>
           ) : null}
-          <AppText variant="caption" style={styles.message}>
-            {message}
-          </AppText>
+          <View style={styles.paragraphs}>
+            {paragraphs.map((paragraph) => (
+              <AppText key={paragraph} variant="caption" style={styles.message}>
+                {paragraph}
+              </AppText>
+            ))}
+          </View>
           {action && <Button variant="text" {...action} style={styles.action} />}
         </View>
       </View>
@@ -76,6 +82,7 @@ const styles = StyleSheet.create({
   banner: { flexDirection: 'row', borderLeftWidth: sizes.rail },
   content: { flex: 1, flexDirection: 'row', gap: spacing.sm, padding: spacing.md },
   texts: { flex: 1 },
+  paragraphs: { gap: spacing.sm },
   message: { paddingVertical: 1 },
   action: { alignSelf: 'flex-start', marginBottom: -spacing.md },
 });

@@ -54,7 +54,7 @@ function ComparisonView({ comparison }: { comparison: Comparison }) {
           {missingNote && <Banner tone="neutral" message={missingNote} />}
           {leqChange && <LeqChangeHero change={leqChange} />}
           {caveats.length > 0 && (
-            <Banner tone="action" title={t('compare:caveat.title')} message={caveats.join('\n')} />
+            <Banner tone="action" title={t('compare:caveat.title')} message={caveats} />
           )}
         </Gutter>
       )}

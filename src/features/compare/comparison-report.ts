@@ -10,7 +10,6 @@ import {
   renderList,
   renderNote,
   renderSection,
-  renderSignature,
   renderTable,
   renderTonedText,
 } from '@/features/report/report-parts';
@@ -20,7 +19,7 @@ import type { BandChangesText } from './change-text';
 import { type ComparisonText, describeComparison } from './comparison-text';
 import type { Comparison } from './load-comparison';
 
-const CHART_HEIGHT_PX = 220;
+const CHART_HEIGHT_PX = 180;
 
 function renderNumberTable({ headings, rows }: { headings: string[]; rows: string[][] }): Html {
   return renderTable(
@@ -79,10 +78,9 @@ export function renderComparisonReport(comparison: Comparison, context: ReportCo
   const text = describeComparison(comparison, context.formatter);
   const { leqChange, bandChanges, caveats, metrics } = text;
 
-  // The chart moves to page 2 with the bands, so that the disclaimer always stays on page 1.
   return renderDocument(
     {
-      kind: t('compare:reportKind'),
+      kind: t('report:kind'),
       title: t('compare:reportTitle'),
       summary: [
         leqChange && [
@@ -91,16 +89,13 @@ export function renderComparisonReport(comparison: Comparison, context: ReportCo
         ],
         caveats.length > 0 && renderSection(t('compare:caveat.title'), renderList(caveats)),
         renderSessions(text, context),
+        renderTimelines(text, context),
         renderSection(t('compare:metrics'), [
           renderNumberTable(metrics),
           metrics.note && renderNote(metrics.note),
         ]),
       ],
-      details: [
-        renderTimelines(text, context),
-        bandChanges && renderBandChanges(bandChanges, context),
-        renderSignature(t),
-      ],
+      details: bandChanges && renderBandChanges(bandChanges, context),
     },
     context,
   );

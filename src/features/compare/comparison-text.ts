@@ -47,8 +47,8 @@ function createMetricTable(sessions: readonly Session[], formatter: Formatter) {
     const label = t(`exposure:figure.${id}`);
     const values = sessions.map((session) => {
       // The columns share one label, so an asterisk replaces its "at least" or "at most".
-      const figure = getFigure(id, session, formatter);
-      return figure.label === label ? figure.value : `${figure.value}*`;
+      const isBound = session.overloadSec > 0 && id !== 'min' && id !== 'duration';
+      return getFigure(id, session, formatter).value + (isBound ? '*' : '');
     });
     return [unit === null ? label : `${label}, ${t(`units.${unit}`)}`, ...values];
   });

@@ -48,7 +48,7 @@ function EveryStandardView({ session }: { session: Session }) {
           <>
             {limitations.length > 0 && (
               <Gutter>
-                <Banner tone="action" message={limitations.join('\n')} />
+                <Banner tone="action" message={limitations} />
               </Gutter>
             )}
             <Section title={t('compare:standards.recorded')}>

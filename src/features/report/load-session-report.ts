@@ -1,5 +1,6 @@
 import type { Application } from '@/application/application';
 import type { ExposurePeriod } from '@/domain/exposure/dose';
+import type { ProtectorCheck } from '@/domain/protector/protector-check';
 import { LISTED_EVENT_TYPES, type SessionEvent } from '@/domain/session/session-event';
 import { loadSessionDetail, type SessionDetail } from '@/features/detail/load-session-detail';
 
@@ -12,19 +13,21 @@ export type SessionReport = SessionDetail & {
   histogram: ExposurePeriod[];
   /** Every mark and the most severe other events, in time order. */
   printedEvents: SessionEvent[];
+  protectorCheck: ProtectorCheck | null;
 };
 
 /** Resolves to null when no completed session has `sessionId`. No raw sample leaves SQLite. */
 export async function loadSessionReport(
-  { library, settings }: Application,
+  { library, settings, protectorChecks }: Application,
   sessionId: string,
 ): Promise<SessionReport | null> {
   const detail = await loadSessionDetail(library, sessionId, 'medium');
   if (detail === null) return null;
 
-  const [histogram, severeEvents] = await Promise.all([
+  const [histogram, severeEvents, protectorCheck] = await Promise.all([
     library.getLevelHistogram(sessionId),
     library.listSevereEvents(sessionId, RANKED_EVENT_TYPES, MAX_PRINTED_EVENT_COUNT),
+    protectorChecks.findCheck({ type: 'session', id: sessionId }),
   ]);
   const { session, marks } = detail;
   const { inspectorName, companyName } = settings.store.getState();
@@ -37,6 +40,7 @@ export async function loadSessionReport(
       companyName: session.companyName ?? companyName,
     },
     histogram,
+    protectorCheck,
     printedEvents: [...marks, ...severeEvents].sort((a, b) => a.startT - b.startT),
   };
 }

@@ -1,4 +1,6 @@
 import type { PrintDocument } from '@/application/ports/export';
+import { getSessionNoise } from '@/domain/protector/protector-noise';
+import { renderProtectorSection } from '@/features/protector/protector-section';
 
 import { renderClosingSection } from './closing-section';
 import { renderEventSection } from './event-section';
@@ -15,9 +17,13 @@ type RenderSection = (report: SessionReport, context: ReportContext) => HtmlCont
 const renderNotesSection: RenderSection = ({ session: { notes } }, { formatter: { t } }) =>
   notes !== null && renderSection(t('exposure:field.notes'), renderParagraph(notes));
 
+const renderSessionProtector: RenderSection = ({ session, protectorCheck }, { formatter }) =>
+  renderProtectorSection(protectorCheck, getSessionNoise(session), formatter);
+
 /** The sections after page 1, in print order. */
 const DETAIL_SECTIONS: readonly RenderSection[] = [
   renderBandSection,
+  renderSessionProtector,
   renderNotesSection,
   renderEventSection,
   renderClosingSection,

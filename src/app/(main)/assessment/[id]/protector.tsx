@@ -1,0 +1,1 @@
+export { AssessmentProtectorScreen as default } from '@/features/protector/assessment-protector-screen';
