@@ -25,5 +25,18 @@ export const scenes: Scenes = {
   'no-results': createSearchScene('xyzzy'),
   'article-lists': createArticleScene('noise-terms'),
   'article-table': createArticleScene('fan-duct-diffuser'),
+  'field-tip': {
+    async prepare(app) {
+      await app.updateSettings({ businessMode: 'hvac' });
+      await app.navigate('/meter');
+    },
+  },
+  term: {
+    async prepare(app) {
+      await app.startSession();
+      await app.navigate('/meter');
+      await app.press(new RegExp(`^${app.t('exposure:figure.projectedTwa')}`));
+    },
+  },
   'article-not-found': { prepare: (app) => app.navigate('/article/unknown') },
 };

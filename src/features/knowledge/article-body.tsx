@@ -6,6 +6,7 @@ import { Gutter } from '@/design-system/gutter';
 import { spacing, typography } from '@/design-system/tokens';
 
 import { ArticleTable } from './article-table';
+import { getNodeText } from './node-text';
 
 // The library's default parser has the typographer on, which turns "dB(C)" into "dB©".
 const MARKDOWN_PARSER = MarkdownIt({ typographer: false });
@@ -60,7 +61,7 @@ const RENDER_RULES: RenderRules = {
     </AppText>
   ),
   textgroup: (_node, children) => children,
-  text: (node) => node.content,
+  text: getNodeText,
   // The app is offline: a link is plain text and an image is never requested.
   link: (_node, children) => children,
   blocklink: (_node, children) => children,

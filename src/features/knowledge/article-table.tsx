@@ -2,12 +2,10 @@ import type { ASTNode } from 'react-native-markdown-display';
 
 import { Table } from '@/design-system/table';
 
+import { getNodeText } from './node-text';
+
 /** Keeps a column of short values wide enough for a number and its unit. */
 const MIN_COLUMN_LENGTH = 7;
-
-function getNodeText(node: ASTNode): string {
-  return node.type === 'text' ? node.content : node.children.map(getNodeText).join('');
-}
 
 /** A column's share of the width follows its longest word, so that no word is broken. */
 function getColumnFlex(cells: string[]): number {

@@ -61,8 +61,8 @@ export function StandardDetails({ standard }: { standard: Standard }) {
         <Table
           columns={[
             { title: t('standards:exposureTime.level') },
-            { title: t('exposure:figure.allowedTime'), flex: 1.2 },
             { title: t('standards:exposureTime.fullDay') },
+            { title: t('exposure:figure.allowedTime'), flex: 1.2 },
           ]}
           rows={listExposureTimeRows(standard, formatter)}
         />

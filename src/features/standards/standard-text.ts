@@ -8,7 +8,7 @@ import { getStandardDuties } from '@/features/common/text/verdict-text';
 
 const TABLE_LEVELS_DB = [80, 85, 90, 95, 100, 105, 110, 115];
 
-/** Each level with its allowed time, and the status that 8 h at that level would get. */
+/** Each level with the status that 8 h at that level would get, and its allowed time. */
 export function listExposureTimeRows(
   standard: Standard,
   { t, formatDuration }: Formatter,
@@ -19,8 +19,8 @@ export function listExposureTimeRows(
       key: String(levelDb),
       cells: [
         `${levelDb} ${t('units.dbA')}`,
-        formatDuration(calculateAllowedTimeSec(levelDb, standard)),
         { text: t(`exposure:status.${verdict}`), tone: verdict },
+        formatDuration(calculateAllowedTimeSec(levelDb, standard)),
       ],
     };
   });
