@@ -22,7 +22,7 @@ async function addWelder(application: Application): Promise<void> {
   });
 }
 
-it('builds a day from a recording and a typed level, and shortens it to the limit', async () => {
+it('builds a day from a recording and a typed level, shortens it and exports it', async () => {
   const app = await renderApp({ url: '/assessments', seed: addSessions });
   await press('New assessment');
   await fill('Job or person', 'Welder');
@@ -53,6 +53,11 @@ it('builds a day from a recording and a typed level, and shortens it to the limi
   await press('Shorten Grinding bay');
   expect(screen.getByText('Action level reached')).toBeOnTheScreen();
   expect(screen.getAllByLabelText('50% of dose')).toHaveLength(2);
+
+  await press('Export PDF');
+  await press('Share PDF');
+  expect(app.services.exportState.sharedFiles.map((file) => file.fileName)).toEqual(['Welder.pdf']);
+  expect(app.services.exportState.printedDocuments[0]?.html).toContain('Action level reached');
 
   await app.restartApp({ url: '/assessments' });
   expect(screen.getByLabelText(/^Welder, Action, OSHA, 2 tasks, 5 h/)).toBeOnTheScreen();

@@ -114,6 +114,24 @@ describe('priority task', () => {
     expect(findPriority(createTypedTask(82, 60))?.limit).toEqual({ type: 'unrestricted' });
   });
 
+  it('does not exist for an inconclusive result', () => {
+    expect(findPriority(createRecordedTask([{ levelDb: 90, durationSec: 5 }], 60))).toBeNull();
+  });
+
+  it('has a duration that brings the verdict to OK', () => {
+    const task = createTypedTask(95, 240);
+    const durationSec = Math.floor(findPriority(task)?.noActionDurationSec ?? NaN);
+    expect(assessTasks('osha', { ...task, durationSec })).toMatchObject({
+      twaDb: 84.9,
+      verdict: 'ok',
+    });
+  });
+
+  it('has no such duration when a peak reaches the action value', () => {
+    const task = createRecordedTask([{ levelDb: 83, durationSec: 60 }], 480, { lcPeakDb: 135 });
+    expect(findPriorityTask(assessTasks('eu', task))?.noActionDurationSec).toBeNull();
+  });
+
   it('does not exist when no task adds dose', () => {
     expect(findPriority(createTypedTask(79.9, 480))).toBeNull();
   });

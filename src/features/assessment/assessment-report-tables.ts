@@ -14,6 +14,7 @@ import {
   describeTaskLevel,
   describeTaskOrigin,
   formatPoints,
+  formatShare,
   getShareTone,
   listTaskWarnings,
   type PriorityText,
@@ -36,7 +37,7 @@ export function renderTaskTable(
   ];
   const rows = exposure.tasks.map((taskExposure) => {
     const { task, dosePct, exposurePoints } = taskExposure;
-    const sharePct = 100 * getDoseShare(taskExposure, exposure);
+    const share = getDoseShare(taskExposure, exposure);
     const notes = [
       describeTaskOrigin(task.source, formatter),
       ...listTaskWarnings(taskExposure, formatter),
@@ -46,8 +47,8 @@ export function renderTaskTable(
       describeTaskLevel(task.source, formatter),
       formatDuration(task.durationSec),
       hasPoints ? formatPoints(exposurePoints, formatter) : formatPct(dosePct),
-      formatPct(sharePct),
-      renderShareBar(sharePct, getShareTone(task, priority)),
+      formatShare(share, formatter),
+      renderShareBar(100 * share, getShareTone(task, priority)),
     ];
   });
   return renderTable(columns, rows);

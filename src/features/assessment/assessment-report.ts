@@ -30,9 +30,6 @@ import {
 } from './assessment-text';
 import type { AssessmentReport } from './load-assessment-report';
 
-/** More tasks than this move to the next page, so that the disclaimer stays on page 1. */
-const MAX_SUMMARY_TASK_COUNT = 6;
-
 function listReportFigures(exposure: DailyExposure, formatter: Formatter) {
   const { t } = formatter;
   const pelDose = {
@@ -60,7 +57,6 @@ function renderResult(
   const priority = describePriorityTask(exposure, formatter);
   const figures = listReportFigures(exposure, formatter);
   const recordingTable = renderRecordingTable(assessment.tasks, formatter);
-  const isTaskTableShort = exposure.tasks.length <= MAX_SUMMARY_TASK_COUNT;
   const taskSection = renderSection(
     t('assessment:tasks.title'),
     renderTaskTable(exposure, priority, formatter),
@@ -72,12 +68,11 @@ function renderResult(
       renderVerdict(verdict, getDailyLevelFigure(exposure, formatter)),
       renderFigures(figures, figures.length),
       priority && renderSection(priority.title, renderParagraph(priority.sentences.join(' '))),
-      isTaskTableShort && taskSection,
+      taskSection,
       renderSection(t('exposure:nextSteps.title'), renderList(verdict.nextSteps)),
       renderSignature(t),
     ],
     details: [
-      !isTaskTableShort && taskSection,
       renderProtectorSection(protectorCheck, getAssessmentNoise(assessment), formatter),
       recordingTable &&
         renderSection(t('assessment:report.recordings'), recordingTable, { isBreakable: true }),

@@ -13,6 +13,7 @@ import { Section } from '@/design-system/section';
 import { SectionHeader } from '@/design-system/section-header';
 import { StateView } from '@/design-system/state-view';
 import { StickyActionBar } from '@/design-system/sticky-action-bar';
+import { useIsLargeText } from '@/design-system/use-is-stacked';
 import type { Assessment } from '@/domain/assessment/assessment';
 import { assessDailyExposure, type DailyExposure } from '@/domain/assessment/daily-exposure';
 import { getAssessmentNoise } from '@/domain/protector/protector-noise';
@@ -41,6 +42,7 @@ function AssessmentView({ assessment }: { assessment: Assessment }) {
   const { assessments } = useApplication();
   const { t } = useFormatter();
   const save = useSave();
+  const isLargeText = useIsLargeText();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const exposure = assessDailyExposure(assessment);
   const noise = getAssessmentNoise(assessment);
@@ -61,7 +63,7 @@ function AssessmentView({ assessment }: { assessment: Assessment }) {
       }
       footer={
         <StickyActionBar>
-          <ButtonRow canStack={false}>
+          <ButtonRow canStack={isLargeText}>
             <Button
               variant={exposure ? 'secondary' : 'primary'}
               icon="add"

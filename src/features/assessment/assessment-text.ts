@@ -79,7 +79,6 @@ function describeDurationLimit(limit: DurationLimit, { t, formatShortDuration }:
 
 export type PriorityText = { taskId: string; tone: Tone; title: string; sentences: string[] };
 
-/** Null when no task adds dose. */
 export function describePriorityTask(
   exposure: DailyExposure,
   formatter: Formatter,
@@ -89,6 +88,7 @@ export function describePriorityTask(
 
   const { t } = formatter;
   const { id, name } = priority.exposure.task;
+  const { noActionDurationSec } = priority;
   const { verdict } = exposure;
   const permitsTime = ['maxDuration', 'unrestricted'].includes(priority.limit.type);
   const isUncertain = permitsTime && (exposure.isOverloaded || exposure.hasShortRecording);
@@ -98,9 +98,18 @@ export function describePriorityTask(
     title: t(`assessment:priority.${verdict === 'ok' ? 'largestShare' : 'fixFirst'}`, { name }),
     sentences: [
       describeDurationLimit(priority.limit, formatter),
-      ...(isUncertain ? [t('assessment:priority.uncertain')] : []),
-    ],
+      noActionDurationSec !== null &&
+        t('assessment:priority.noActionDuration', {
+          duration: formatter.formatShortDuration(noActionDurationSec),
+        }),
+      isUncertain && t('assessment:priority.uncertain'),
+    ].filter((sentence) => sentence !== false),
   };
+}
+
+/** `share` is a fraction from 0 to 1. */
+export function formatShare(share: number, { t }: Formatter): string {
+  return t('percentage', { value: Math.round(100 * share) });
 }
 
 /** Only the priority task's bar takes the verdict's colour. */

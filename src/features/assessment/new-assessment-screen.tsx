@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/design-system/button';
 import { Gutter } from '@/design-system/gutter';
@@ -8,6 +9,7 @@ import { Screen } from '@/design-system/screen';
 import { Section } from '@/design-system/section';
 import { StickyActionBar } from '@/design-system/sticky-action-bar';
 import { TextField } from '@/design-system/text-field';
+import { spacing } from '@/design-system/tokens';
 import { nameFormSchema } from '@/domain/assessment/assessment-forms';
 import { useApplication, useSettings } from '@/features/common/application-context';
 import { goBack } from '@/features/common/go-back';
@@ -37,6 +39,7 @@ export function NewAssessmentScreen() {
 
   return (
     <Screen
+      contentStyle={styles.content}
       header={<Header title={t('assessment:new.title')} backIcon="close" onBack={goBack} />}
       footer={
         <StickyActionBar>
@@ -62,3 +65,5 @@ export function NewAssessmentScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { paddingTop: spacing.sm } });

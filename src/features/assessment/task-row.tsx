@@ -7,19 +7,24 @@ import { Icon } from '@/design-system/icon';
 import { Note } from '@/design-system/note';
 import { ProgressBar } from '@/design-system/progress-bar';
 import { sizes, spacing, type Tone } from '@/design-system/tokens';
-import { useIsLargeText } from '@/design-system/use-is-stacked';
+import { useIsStacked } from '@/design-system/use-is-stacked';
 import type { Assessment } from '@/domain/assessment/assessment';
 import type { TaskExposure } from '@/domain/assessment/task-exposure';
 import { useFormatter } from '@/features/common/use-formatter';
 
-import { describeTaskLevel, describeTaskOrigin, listTaskWarnings } from './assessment-text';
+import {
+  describeTaskLevel,
+  describeTaskOrigin,
+  formatShare,
+  listTaskWarnings,
+} from './assessment-text';
 import { DurationStepper } from './duration-stepper';
 
 type TaskRowProps = { assessment: Assessment; exposure: TaskExposure; share: number; tone: Tone };
 
 export function TaskRow({ assessment, exposure, share, tone }: TaskRowProps) {
   const formatter = useFormatter();
-  const isStacked = useIsLargeText();
+  const isStacked = useIsStacked();
   const { task } = exposure;
   const warnings = listTaskWarnings(exposure, formatter);
   const details = [
@@ -27,7 +32,7 @@ export function TaskRow({ assessment, exposure, share, tone }: TaskRowProps) {
     describeTaskOrigin(task.source, formatter),
   ];
   const shareText = formatter.t('assessment:task.share', {
-    share: formatter.formatPct(100 * share),
+    share: formatShare(share, formatter),
   });
 
   return (

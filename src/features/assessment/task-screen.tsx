@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/design-system/button';
 import { Gutter } from '@/design-system/gutter';
@@ -7,6 +8,7 @@ import { Header } from '@/design-system/header';
 import { Screen } from '@/design-system/screen';
 import { StickyActionBar } from '@/design-system/sticky-action-bar';
 import { TextField } from '@/design-system/text-field';
+import { spacing } from '@/design-system/tokens';
 import { useConfirm } from '@/design-system/use-confirm';
 import type { Assessment, Task } from '@/domain/assessment/assessment';
 import { useApplication } from '@/features/common/application-context';
@@ -64,6 +66,7 @@ function TaskEditor({ assessment, taskId }: { assessment: Assessment; taskId?: s
 
   return (
     <Screen
+      contentStyle={styles.content}
       header={
         <Header
           title={t(savedTask ? 'assessment:task.edit' : 'assessment:task.add')}
@@ -93,3 +96,5 @@ function TaskEditor({ assessment, taskId }: { assessment: Assessment; taskId?: s
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { paddingTop: spacing.sm } });
