@@ -4,7 +4,7 @@ import { createAppDriver } from '@dev/browser/app-driver';
 import { launchChromium } from '@dev/browser/launch-chromium';
 import { exportWebBuild, serveWebBuild } from '@dev/browser/web-build';
 
-it('keeps an inspection through a reload, without errors or outside requests', async () => {
+it('goes from first launch to a saved inspection and through a reload, without errors or outside requests', async () => {
   await exportWebBuild();
   const server = await serveWebBuild();
   onTestFinished(server.close);
@@ -16,17 +16,29 @@ it('keeps an inspection through a reload, without errors or outside requests', a
   const app = createAppDriver(page);
 
   await app.open(server.origin);
-  await app.skipOnboarding();
-  await app.setInput({ levelDb: 88 });
-  await app.startSession();
-  await app.feed({ levelDb: 88 }, 60);
-  await app.stopSession();
+  await app.press('I understand');
+  await app.press(/^HVAC/);
+  await app.press('Continue');
+
+  await app.setInput({ levelDb: 95 });
+  await app.press('Start inspection');
+  await app.fill('Site', 'Plant B');
+  await app.press('Start');
+  await app.getControl('Pause').waitFor();
+  await app.feed({ levelDb: 95 }, 60);
+  await app.press('Stop');
+  await app.press('Stop and save');
+  const verdictHeading = page.getByRole('heading', { name: 'Limit exceeded' });
+  await verdictHeading.waitFor();
+
   await app.open(server.origin);
+  await app.press(/^HVAC – Plant B – .*, Over limit, .*Leq 95\.0/);
+  await verdictHeading.waitFor();
 
   const sessions = await page.evaluate(() =>
     window.decimark.getApplication().library.listSessions({}, { offset: 0, limit: 5 }),
   );
-  expect(sessions).toMatchObject([{ leqDb: 88, wasRecovered: false }]);
+  expect(sessions).toMatchObject([{ site: 'Plant B', leqDb: 95, wasRecovered: false }]);
   expect(app.consoleErrors).toEqual([]);
   expect([...requestOrigins]).toEqual([server.origin]);
 }, 600_000);
