@@ -4,22 +4,26 @@ import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { InputBox } from './input-box';
 import { colors } from './tokens';
+import { useIsStacked } from './use-is-stacked';
 
 type SearchFieldProps = {
   /** The placeholder and the accessible name. */
   label: string;
+  /** Replaces `label` as the placeholder where that would be cut off. */
+  shortLabel?: string;
   value: string;
   onChangeText: (text: string) => void;
 };
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+export function SearchField({ label, shortLabel = label, value, onChangeText }: SearchFieldProps) {
   const { t } = useTranslation('common');
+  const isStacked = useIsStacked();
 
   return (
     <InputBox
       role="searchbox"
       accessibilityLabel={label}
-      placeholder={label}
+      placeholder={isStacked ? shortLabel : label}
       placeholderTextColor={colors.textTertiary}
       value={value}
       onChangeText={onChangeText}

@@ -29,6 +29,7 @@ export function ListFilters({ filter, onChange }: ListFiltersProps) {
         <View style={styles.search}>
           <SearchField
             label={t('home:search')}
+            shortLabel={t('home:searchShort')}
             value={filter.search ?? ''}
             onChangeText={(search) => onChange({ ...filter, search })}
           />
