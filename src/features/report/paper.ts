@@ -20,6 +20,10 @@ export function getContentWidthPx({ widthPt, marginPt }: Paper): number {
   return Math.floor((widthPt - 2 * marginPt) * CSS_PIXELS_PER_POINT);
 }
 
+export function getContentHeightPx({ heightPt, marginPt }: Paper): number {
+  return Math.floor((heightPt - 2 * marginPt) * CSS_PIXELS_PER_POINT);
+}
+
 export function getPreviewWidthPx({ widthPt }: Paper): number {
   return Math.ceil(widthPt * CSS_PIXELS_PER_POINT) + 2 * PREVIEW_GUTTER_PX;
 }

@@ -36,10 +36,7 @@ export function renderRoomRatingSection(
       ? [{ label: target.label, value: renderTonedText(target.result, target.tone) }]
       : []),
   ];
-  return renderSection(formatter.t('detail:room.title'), [
-    renderFigures(figures, figures.length),
-    renderNote(formatter.t('bands:separateFromVerdict')),
-  ]);
+  return renderSection(formatter.t('detail:room.title'), renderFigures(figures, figures.length));
 }
 
 export function renderBandSection(
@@ -63,6 +60,6 @@ export function renderBandSection(
       renderBandChart(bands, { width, height: CHART_HEIGHT_PX }, target?.label),
       renderTable(columns, table.rows),
     ]),
-    renderNote(`* ${t('bands:methodLimits')}`),
+    renderNote(`* ${t('bands:methodLimits')} ${t('bands:separateFromVerdict')}`),
   ]);
 }

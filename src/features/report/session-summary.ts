@@ -11,7 +11,7 @@ import type { Html, HtmlContent } from './html';
 import { renderLevelDistributionSection } from './level-distribution-section';
 import { renderLevelChart, renderMarkBadge, renderPauseSymbol } from './level-chart-svg';
 import type { SessionReport } from './load-session-report';
-import { getContentWidthPx } from './paper';
+import { getContentHeightPx, getContentWidthPx } from './paper';
 import type { ReportContext } from './report-document';
 import {
   type Field,
@@ -26,8 +26,8 @@ import {
 import { renderRoomRatingSection } from './room-sections';
 import { renderLegend, renderSeriesSymbol, SYMBOL_SIZE } from './svg-parts';
 
-/** Page 1 must hold the longest fields on Letter paper, so the timeline yields its space to them. */
-const TIMELINE_HEIGHTS_PX = { regular: 230, compact: 180 };
+/** The height of page 1 without the timeline. Long fields or a room rating make it `crowded`. */
+const RESERVED_HEIGHTS_PX = { regular: 735, crowded: 800 };
 const FIGURE_COLUMN_COUNT = 6;
 
 function listFields(session: Session, formatter: Formatter): Field[] {
@@ -101,10 +101,12 @@ function renderTimeline(
 /** Page 1. Everything up to the timeline fits it; what follows moves to page 2 if necessary. */
 export function renderSessionSummary(report: SessionReport, context: ReportContext): HtmlContent {
   const { session } = report;
-  const { formatter } = context;
+  const { formatter, paper } = context;
   const standard = getStandard(session.standardId);
   const verdict = describeVerdict(session, standard, formatter.t);
   const fields = listFields(session, formatter);
+  const isCrowded = hasLongField(fields) || session.octaveBandLevelsDb !== null;
+  const reservedHeightPx = RESERVED_HEIGHTS_PX[isCrowded ? 'crowded' : 'regular'];
   const listFigures = (...ids: FigureId[]) => ids.map((id) => getFigure(id, session, formatter));
   const figures = [
     ...listFigures('dose', 'shiftDose', 'allowedTime'),
@@ -116,11 +118,7 @@ export function renderSessionSummary(report: SessionReport, context: ReportConte
     renderFields(fields),
     renderVerdict(verdict, getFigure('twa', session, formatter)),
     renderSection(formatter.t('report:results'), renderFigures(figures, FIGURE_COLUMN_COUNT)),
-    renderTimeline(
-      report,
-      context,
-      TIMELINE_HEIGHTS_PX[hasLongField(fields) ? 'compact' : 'regular'],
-    ),
+    renderTimeline(report, context, getContentHeightPx(paper) - reservedHeightPx),
     renderRoomRatingSection(report, context),
     renderColumns([
       renderSection(formatter.t('exposure:nextSteps.title'), renderList(verdict.nextSteps)),

@@ -4,6 +4,9 @@ import { WebView } from 'react-native-webview';
 
 import type { ReportViewerProps } from '@/application/ports/export';
 
+/** The library warns when this prop's identity changes. */
+const DATA_DETECTOR_TYPES: ['none'] = ['none'];
+
 export function WebViewReportViewer({ printDocument, accessibilityLabel }: ReportViewerProps) {
   // The system can end the web content process in the background, which leaves the view blank.
   const [restartCount, setRestartCount] = useState(0);
@@ -19,7 +22,7 @@ export function WebViewReportViewer({ printDocument, accessibilityLabel }: Repor
       onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
       javaScriptEnabled={false}
       allowsLinkPreview={false}
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={DATA_DETECTOR_TYPES}
       textZoom={100}
       onContentProcessDidTerminate={restartView}
       onRenderProcessGone={restartView}
