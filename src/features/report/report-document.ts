@@ -18,6 +18,8 @@ type ReportContent = {
   details?: HtmlContent;
 };
 
+const MAX_REGULAR_TITLE_LENGTH = 56;
+
 /** The shapes of assets/icon/logo.svg, in print colours. */
 const LOGO = html`<svg width="32" height="34" viewBox="240 208 570 608">
   <path
@@ -57,7 +59,7 @@ export function renderDocument(
             <div><b>${t('appName')}</b>${kind}</div>
             <p class="note">${t('exposure:disclaimer.full')}</p>
           </header>
-          <h1>${title}</h1>
+          <h1 class="${title.length > MAX_REGULAR_TITLE_LENGTH && 'compact'}">${title}</h1>
           ${summary}
         </div>
         ${

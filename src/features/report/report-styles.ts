@@ -97,6 +97,9 @@ const TEXT_STYLES = css`
     font-weight: 800;
     letter-spacing: -0.4px;
   }
+  h1.compact {
+    font-size: 17px;
+  }
   h2 {
     padding-bottom: 4px;
     border-bottom: 1px solid ${text};

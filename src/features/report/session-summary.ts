@@ -27,7 +27,7 @@ import { renderRoomRatingSection } from './room-sections';
 import { renderLegend, renderSeriesSymbol, SYMBOL_SIZE } from './svg-parts';
 
 /** The height of page 1 without the timeline. Long fields or a room rating make it `crowded`. */
-const RESERVED_HEIGHTS_PX = { regular: 735, crowded: 800 };
+const RESERVED_HEIGHTS_PX = { regular: 735, crowded: 805 };
 const FIGURE_COLUMN_COUNT = 6;
 
 function listFields(session: Session, formatter: Formatter): Field[] {
