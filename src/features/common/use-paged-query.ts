@@ -4,9 +4,8 @@ import { useStore } from 'zustand';
 import type { Page } from '@/application/ports/storage';
 
 import { useApplication } from './application-context';
+import { PAGE_SIZE } from './page-size';
 import { type Query, useQuery } from './use-query';
-
-export const PAGE_SIZE = 50;
 
 type LoadPage<Item> = (page: Page) => Promise<Item[]>;
 
