@@ -79,6 +79,14 @@ export const scenes: Scenes = {
     },
   },
   'open-failure': { prepare: (app) => showOpenFailure(app, 'newerVersion') },
+  'meter-unsaved': {
+    async prepare(app) {
+      await app.startSession();
+      await app.setFault('failingWrites');
+      await app.feed('grinder', 20);
+      await app.navigate('/meter');
+    },
+  },
   'recovery-options': { prepare: showRecoveryOptions },
   'recovery-start-fresh': {
     async prepare(app) {

@@ -1,5 +1,5 @@
 import type { SessionLibrary } from '@/application/sessions/session-library';
-import { calculatePelDosePct } from '@/domain/exposure/dose';
+import { calculatePelDosePct, type ExposurePeriod } from '@/domain/exposure/dose';
 import type { TimelinePoint } from '@/domain/session/sample';
 import type { Session } from '@/domain/session/session';
 import {
@@ -23,6 +23,8 @@ export type SessionDetail = {
   previewEvents: SessionEvent[];
   /** For the measured period. Null unless the standard is OSHA. */
   pelDosePct: number | null;
+  /** Loaded only for `pelDosePct`. */
+  histogram: ExposurePeriod[] | null;
 };
 
 /** A rising level logs a run of new peaks, which would displace every other event of a preview. */
@@ -66,5 +68,6 @@ export async function loadSessionDetail(
     listedEventCount,
     previewEvents,
     pelDosePct: histogram && calculatePelDosePct(histogram),
+    histogram,
   };
 }

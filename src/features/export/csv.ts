@@ -10,15 +10,20 @@ export type CsvValue = string | number | boolean | null;
 /** Maps each column's header to the function that reads its value. */
 export type CsvColumns<Row> = Record<string, (row: Row) => CsvValue>;
 
+function formatRecords(records: CsvValue[][]): string {
+  return Papa.unparse(records, { newline: LINE_BREAK, escapeFormulae: FORMULA_START });
+}
+
+/** Lines to append to the result of `createCsv` with the same `columns`. */
+export function createCsvLines<Row>(columns: CsvColumns<Row>, rows: readonly Row[]): string {
+  if (rows.length === 0) return '';
+  const readers = Object.values(columns);
+  return LINE_BREAK + formatRecords(rows.map((row) => readers.map((readValue) => readValue(row))));
+}
+
 /** RFC 4180, with the byte order mark that Excel needs to read UTF-8. */
 export function createCsv<Row>(columns: CsvColumns<Row>, rows: readonly Row[]): string {
-  const readers = Object.values(columns);
-  const records = rows.map((row) => readers.map((readValue) => readValue(row)));
-  const csv = Papa.unparse([Object.keys(columns), ...records], {
-    newline: LINE_BREAK,
-    escapeFormulae: FORMULA_START,
-  });
-  return BYTE_ORDER_MARK + csv;
+  return BYTE_ORDER_MARK + formatRecords([Object.keys(columns)]) + createCsvLines(columns, rows);
 }
 
 /** ISO 8601 in the site's local time, to the second: 2027-01-08T09:15:52-03:00. */

@@ -6,7 +6,10 @@ import type { Sample } from '@/domain/session/sample';
 import type { Session } from '@/domain/session/session';
 import { EVENT_TYPES, getEventDurationSec } from '@/domain/session/session-event';
 
-import { createCsv, type CsvColumns, formatIsoTime } from './csv';
+import { createCsv, createCsvLines, type CsvColumns, formatIsoTime } from './csv';
+
+/** Bounds the rows in memory, and lets the screen update between pages. */
+const SAMPLES_PER_PAGE = 1000;
 
 export function createBandColumns<Row>(
   getBandLevelsDb: (row: Row) => readonly number[] | null,
@@ -41,21 +44,24 @@ export async function loadEventsCsv(library: SessionLibrary, session: Session): 
 }
 
 export async function loadSamplesCsv(library: SessionLibrary, session: Session): Promise<string> {
-  const samples = await library.listSamples(session.id);
   const pauses = await library.listEvents(session.id, ['pause']);
   const { getSampleEpochMs } = createSessionClock(session, pauses);
 
-  return createCsv<Sample>(
-    {
-      time: (sample) => formatIsoTime(getSampleEpochMs(sample.t), session.utcOffsetMin),
-      elapsed_s: (sample) => sample.t,
-      laeq_dba: (sample) => sample.laeq1s,
-      lceq_dbc: (sample) => sample.lceq1s,
-      peak_dba: (sample) => sample.peak,
-      lcpeak_dbc: (sample) => sample.lcPeak,
-      overloaded: (sample) => sample.isOverloaded,
-      ...(session.hasOctaveBands && createBandColumns<Sample>((sample) => sample.bandLevelsDb)),
-    },
-    samples,
-  );
+  const columns: CsvColumns<Sample> = {
+    time: (sample) => formatIsoTime(getSampleEpochMs(sample.t), session.utcOffsetMin),
+    elapsed_s: (sample) => sample.t,
+    laeq_dba: (sample) => sample.laeq1s,
+    lceq_dbc: (sample) => sample.lceq1s,
+    peak_dba: (sample) => sample.peak,
+    lcpeak_dbc: (sample) => sample.lcPeak,
+    overloaded: (sample) => sample.isOverloaded,
+    ...(session.hasOctaveBands && createBandColumns<Sample>((sample) => sample.bandLevelsDb)),
+  };
+
+  let csv = createCsv(columns, []);
+  for (let offset = 0; offset < session.durationSec; offset += SAMPLES_PER_PAGE) {
+    const samples = await library.listSamples(session.id, { offset, limit: SAMPLES_PER_PAGE });
+    csv += createCsvLines(columns, samples);
+  }
+  return csv;
 }

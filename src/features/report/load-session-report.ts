@@ -25,7 +25,7 @@ export async function loadSessionReport(
   if (detail === null) return null;
 
   const [histogram, severeEvents, protectorCheck] = await Promise.all([
-    library.getLevelHistogram(sessionId),
+    detail.histogram ?? library.getLevelHistogram(sessionId),
     library.listSevereEvents(sessionId, RANKED_EVENT_TYPES, MAX_PRINTED_EVENT_COUNT),
     protectorChecks.findCheck({ type: 'session', id: sessionId }),
   ]);

@@ -96,16 +96,15 @@ function RestoreStep({ restore, mode, state }: RestoreScreenProps & { state: Res
 export function RestoreScreen({ restore, mode }: RestoreScreenProps) {
   const { t } = useFormatter();
   const state = useStore(restore.store);
+  const isBusy = state.status === 'checking' || state.status === 'restoring';
   useHardwareBack(restore.dismiss);
 
   return (
     <Screen
       header={
-        <Header
-          title={t('storage:restore.title')}
-          backIcon="close"
-          onBack={'fraction' in state ? undefined : restore.dismiss}
-        />
+        !isBusy && (
+          <Header title={t('storage:restore.title')} backIcon="close" onBack={restore.dismiss} />
+        )
       }
       footer={
         state.status === 'ready' && (

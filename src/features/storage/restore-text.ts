@@ -26,11 +26,13 @@ export function listContentRows(
   return [...rows, { label: t('storage:restore.latestSession'), value }];
 }
 
-export function describeAddedRecords(addedCounts: RecordCounts, formatter: Formatter) {
-  const { t } = formatter;
-  if (RECORD_TYPES.every((type) => addedCounts[type] === 0)) {
+export function describeAddedRecords(addedCounts: RecordCounts, { t, formatNumber }: Formatter) {
+  const addedTypes = RECORD_TYPES.filter((type) => addedCounts[type] > 0);
+  if (addedTypes.length === 0) {
     return { title: t('storage:restore.nothingNew'), message: t('storage:restore.alreadyHere') };
   }
-  const lines = listCountRows(addedCounts, formatter).map((row) => t('storage:restore.added', row));
+  const lines = addedTypes.map((type) =>
+    t(`storage:added.${type}`, { value: formatNumber(addedCounts[type]) }),
+  );
   return { title: t('storage:restore.done'), message: lines.join('\n') };
 }

@@ -1,8 +1,9 @@
 import type { SampleRepository } from '@/application/ports/storage';
 import type { Sample } from '@/domain/session/sample';
+import { MAX_SESSION_DURATION_SEC } from '@/domain/session/session';
 
 import type { Database } from './database';
-import { fromJsonColumn, getPageParameters, type SqlRow, toJsonColumn } from './sql-helpers';
+import { fromJsonColumn, type SqlRow, toJsonColumn } from './sql-helpers';
 
 type SampleRow = Omit<Sample, 'isOverloaded' | 'bandLevelsDb'> & {
   isOverloaded: number;
@@ -29,21 +30,31 @@ function parseSampleRow(row: SampleRow): Sample {
 export function createSampleRepository(database: Database): SampleRepository {
   return {
     listSamples(sessionId, page) {
-      // `t` counts from 0 without gaps, so it serves as the offset and the primary key seeks to it.
+      // `t` counts from 0, so a page is a range of it and the primary key seeks to the offset.
+      const { offset, limit } = page ?? { offset: 0, limit: MAX_SESSION_DURATION_SEC };
       return database.queryParsed(
         `SELECT t, laeq1s, lceq1s, peak, lcPeak, isOverloaded, bandLevelsDb FROM samples
-         WHERE sessionId = ?1 AND t >= ?3 ORDER BY t LIMIT ?2`,
-        [sessionId, ...getPageParameters(page)],
+         WHERE sessionId = ? AND t >= ? AND t < ? ORDER BY t`,
+        [sessionId, offset, offset + limit],
         parseSampleRow,
       );
     },
 
     getTimeline(session, maxPointCount) {
       const pointDurationSec = Math.ceil(session.durationSec / maxPointCount);
+      // One primary key range per point. GROUP BY would sort every sample and take twice as long.
       return database.query(
-        `SELECT min(t) AS startT, max(t) + 1 AS endT, min(laeq1s) AS minDb, max(laeq1s) AS maxDb
-         FROM samples WHERE sessionId = ? GROUP BY t / CAST(? AS INTEGER) ORDER BY startT`,
-        [session.id, pointDurationSec],
+        `WITH RECURSIVE starts (startT) AS (
+           SELECT 0 UNION ALL SELECT startT + ?2 FROM starts WHERE startT + ?2 < ?3
+         ), points AS MATERIALIZED (
+           SELECT startT, min(startT + ?2, ?3) AS endT, (
+             SELECT json_array(min(laeq1s), max(laeq1s)) FROM samples
+             WHERE sessionId = ?1 AND t >= startT AND t < startT + ?2
+           ) AS levelRange FROM starts
+         )
+         SELECT startT, endT, levelRange ->> 0 AS minDb, levelRange ->> 1 AS maxDb
+         FROM points WHERE minDb IS NOT NULL ORDER BY startT`,
+        [session.id, pointDurationSec, session.durationSec],
       );
     },
 
