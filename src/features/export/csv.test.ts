@@ -66,6 +66,14 @@ test('writes one sample per measured second', async () => {
   ]);
 });
 
+test('writes each sample once when a session spans several pages', async () => {
+  const { samples } = await exportSession({
+    levels: expandSegments([{ levelDb: 70, durationSec: 2001 }]),
+  });
+  const [, ...lines] = samples.split('\r\n');
+  expect(lines.map((line) => Number(line.split(',')[1]))).toEqual([...Array(2001).keys()]);
+});
+
 test('writes results to the register, and a negative offset as a number', async () => {
   const { register } = await exportSession({
     standardId: 'niosh',
