@@ -2,6 +2,7 @@ import { Button } from '@/design-system/button';
 import { ButtonRow } from '@/design-system/button-row';
 import { StickyActionBar } from '@/design-system/sticky-action-bar';
 import { useConfirm } from '@/design-system/use-confirm';
+import { useIsLargeText } from '@/design-system/use-is-stacked';
 import { useToast } from '@/design-system/use-toast';
 import { useApplication } from '@/features/common/application-context';
 import { useFormatter } from '@/features/common/use-formatter';
@@ -13,6 +14,7 @@ export function CalibrationActions({ canReset, onSave }: CalibrationActionsProps
   const { calibration } = useApplication();
   const { t } = useFormatter();
   const confirm = useConfirm();
+  const isLargeText = useIsLargeText();
   const save = useSave();
   const showToast = useToast();
 
@@ -30,7 +32,7 @@ export function CalibrationActions({ canReset, onSave }: CalibrationActionsProps
 
   return (
     <StickyActionBar>
-      <ButtonRow canStack={false}>
+      <ButtonRow canStack={isLargeText}>
         <Button
           variant="secondary"
           label={t('calibration:reset.action')}

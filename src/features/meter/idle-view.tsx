@@ -18,6 +18,7 @@ import { QuickCheck } from './quick-check';
 export function IdleView() {
   const { t } = useFormatter();
   const { citation } = getStandard(useSettings().defaultStandardId);
+  // `top` is the compact button, which keeps both in one row at any text size.
   const iconPosition = useIsStacked() ? 'top' : 'start';
   const [isChecking, setIsChecking] = useState(false);
   // Coming back to the tab never opens the microphone unasked.

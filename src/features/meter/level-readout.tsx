@@ -4,7 +4,7 @@ import type { LiveStore } from '@/application/recording/measurement';
 import { LevelBar } from '@/design-system/charts/level-bar';
 import { HeroReading } from '@/design-system/hero-reading';
 import type { Tone } from '@/design-system/tokens';
-import type { Standard } from '@/domain/exposure/standard';
+import { getStandard, type StandardId } from '@/domain/exposure/standard';
 import { listThresholds } from '@/features/common/charts/thresholds';
 import { NO_VALUE } from '@/features/common/text/figures';
 import { useFocusedStore } from '@/features/common/use-focused-store';
@@ -12,7 +12,7 @@ import { useFormatter } from '@/features/common/use-formatter';
 
 type LevelReadoutProps = {
   liveStore: LiveStore;
-  standard: Standard;
+  standardId: StandardId;
   tone: Tone;
   hasLevelBar?: boolean;
 };
@@ -20,13 +20,15 @@ type LevelReadoutProps = {
 /** The only part of the Meter that renders between two samples. */
 export const LevelReadout = memo(function LevelReadout({
   liveStore,
-  standard,
+  standardId,
   tone,
   hasLevelBar = true,
 }: LevelReadoutProps) {
   const { t, formatDb } = useFormatter();
   const levelDb = useFocusedStore(liveStore, 'level', (level) => level?.levelDb ?? null);
-  const thresholdsDb = listThresholds(standard, t).map((threshold) => threshold.levelDb);
+  const thresholdsDb = listThresholds(getStandard(standardId), t).map(
+    (threshold) => threshold.levelDb,
+  );
 
   return (
     <>

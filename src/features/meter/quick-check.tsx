@@ -5,7 +5,6 @@ import { Gutter } from '@/design-system/gutter';
 import { Hero } from '@/design-system/hero';
 import { Note } from '@/design-system/note';
 import { StateView } from '@/design-system/state-view';
-import { getStandard } from '@/domain/exposure/standard';
 import { useApplication } from '@/features/common/application-context';
 import { MicrophoneFailureView } from '@/features/common/microphone-failure-view';
 import { describeCalibration } from '@/features/common/text/calibration-text';
@@ -52,7 +51,7 @@ export function QuickCheck() {
         trailingText={describeCalibration({ calibratedAt, calibrationOffsetDb }, formatter)}
         footer={<LevelFigures liveStore={liveStore} rules={rules} />}
       >
-        <LevelReadout liveStore={liveStore} standard={getStandard(rules.standardId)} tone={tone} />
+        <LevelReadout liveStore={liveStore} standardId={rules.standardId} tone={tone} />
       </Hero>
       <RollingChart liveStore={liveStore} standardId={rules.standardId} />
       <Note text={t('meter:quickCheck.note')} />

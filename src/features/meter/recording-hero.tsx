@@ -1,6 +1,5 @@
 import type { PauseReason } from '@/application/recording/recorder';
 import { Hero } from '@/design-system/hero';
-import { getStandard } from '@/domain/exposure/standard';
 import type { OpenSession } from '@/domain/session/session';
 import { useApplication } from '@/features/common/application-context';
 import { useFocusedStore } from '@/features/common/use-focused-store';
@@ -49,7 +48,7 @@ export function RecordingHero({ session, pauseReason, hasLevelBar }: RecordingHe
       <LevelReadout
         hasLevelBar={hasLevelBar}
         liveStore={liveStore}
-        standard={getStandard(session.standardId)}
+        standardId={session.standardId}
         tone={tone}
       />
     </Hero>
