@@ -7,8 +7,11 @@ import { openApplication } from '@/application/application';
 import { createFormatter } from '@/application/localization/formatter';
 import type { PrintDocument } from '@/application/ports/export';
 import type { Language } from '@/domain/language';
+import type { ProtectorCheck } from '@/domain/protector/protector-check';
 import { renderAssessmentReport } from '@/features/assessment/assessment-report';
 import { loadAssessmentReport } from '@/features/assessment/load-assessment-report';
+import { renderComparisonReport } from '@/features/compare/comparison-report';
+import { loadComparison } from '@/features/compare/load-comparison';
 import { loadSessionReport } from '@/features/report/load-session-report';
 import { A4_PAPER, LETTER_PAPER } from '@/features/report/paper';
 import type { ReportContext } from '@/features/report/report-document';
@@ -22,9 +25,22 @@ import { loadSampleSessions } from '@dev/sample-data/sample-sessions';
 
 const SESSION_IDS = ['grinder', 'office', 'overload', 'short', 'extreme'];
 const ASSESSMENT_IDS = ['welder', 'technician', 'carpenter'];
+const COMPARISONS = {
+  'compare-pair': 'compressor,compressor-enclosed',
+  'compare-bands': 'office,office-plant-off',
+  'compare-four': 'grinder,overload,short,extreme',
+};
+const PROTECTOR_CHECK: ProtectorCheck = {
+  protectorName: 'Helmet-mounted earmuffs',
+  method: 'oshaField',
+  ratingDb: 25,
+  protectorType: 'earmuffs',
+  typedLceqDb: null,
+  typedLeqDb: null,
+};
 const PAPERS = { a4: A4_PAPER, letter: LETTER_PAPER };
 
-/** Writes `report-<id>-<paper>.pdf` for the sample sessions and assessments that stress the layout. */
+/** Writes `report-<name>-<paper>.pdf` for the sample data that stresses the layout. */
 export async function captureReports(
   browser: Browser,
   language: Language,
@@ -36,19 +52,24 @@ export async function captureReports(
     companyName: 'Example Safety',
   });
   await loadSampleSessions(application);
-  await loadSampleAssessments(application);
   await addScriptedSession(application, createExtremeScript());
+  await loadSampleAssessments(application);
+  await application.protectorChecks.saveCheck({ type: 'session', id: 'grinder' }, PROTECTOR_CHECK);
+  await application.protectorChecks.saveCheck(
+    { type: 'assessment', id: 'technician' },
+    { ...PROTECTOR_CHECK, method: 'snr' },
+  );
   const formatter = createFormatter(language);
 
-  async function writePdfs<Report>(
-    id: string,
-    report: Report | null,
-    renderReport: (report: Report, context: ReportContext) => PrintDocument,
+  async function writePdfs<Data>(
+    name: string,
+    data: Data | null,
+    renderReport: (data: Data, context: ReportContext) => PrintDocument,
   ): Promise<void> {
-    if (report === null) throw new Error(`no sample record has the id ${id}`);
+    if (data === null) throw new Error(`no sample data exists for the report ${name}`);
     for (const [paperName, paper] of Object.entries(PAPERS)) {
-      const pdf = await printPdf(browser, renderReport(report, { formatter, paper }));
-      await writeFile(path.join(outputDirectory, `report-${id}-${paperName}.pdf`), pdf);
+      const pdf = await printPdf(browser, renderReport(data, { formatter, paper }));
+      await writeFile(path.join(outputDirectory, `report-${name}-${paperName}.pdf`), pdf);
     }
   }
 
@@ -57,5 +78,8 @@ export async function captureReports(
   }
   for (const id of ASSESSMENT_IDS) {
     await writePdfs(id, await loadAssessmentReport(application, id), renderAssessmentReport);
+  }
+  for (const [name, ids] of Object.entries(COMPARISONS)) {
+    await writePdfs(name, await loadComparison(application.library, ids), renderComparisonReport);
   }
 }

@@ -89,11 +89,11 @@ export function renderComparisonReport(comparison: Comparison, context: ReportCo
         ],
         caveats.length > 0 && renderSection(t('compare:caveat.title'), renderList(caveats)),
         renderSessions(text, context),
-        renderTimelines(text, context),
         renderSection(t('compare:metrics'), [
           renderNumberTable(metrics),
           metrics.note && renderNote(metrics.note),
         ]),
+        renderTimelines(text, context),
       ],
       details: bandChanges && renderBandChanges(bandChanges, context),
     },

@@ -102,6 +102,7 @@ describe('soundness', () => {
   });
 
   it('draws no threshold lines across different standards', async () => {
+    expect((await compareScripts([{}, {}])).chart.thresholds).toHaveLength(2);
     expect((await compareScripts([{}, { standardId: 'eu' }])).chart.thresholds).toEqual([]);
   });
 

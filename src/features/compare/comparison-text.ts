@@ -13,6 +13,8 @@ import { getSessionLetter } from './session-letter';
 
 export type ComparisonText = ReturnType<typeof describeComparison>;
 
+const QUIET_MARGIN_DB = 20;
+
 const FIGURE_UNITS = [
   ['leq', 'dbA'],
   ['max', 'dbA'],
@@ -64,6 +66,15 @@ function createMetricTable(sessions: readonly Session[], formatter: Formatter) {
   };
 }
 
+/** None across different standards, nor for quiet rooms, whose lines they would flatten. */
+function listSharedThresholds(sessions: readonly Session[], { t }: Formatter) {
+  const [standardId, ...otherIds] = new Set(sessions.map((session) => session.standardId));
+  if (standardId === undefined || otherIds.length > 0) return [];
+  const standard = getStandard(standardId);
+  const isQuiet = sessions.every(({ maxDb }) => maxDb < standard.actionDb - QUIET_MARGIN_DB);
+  return isQuiet ? [] : listThresholds(standard, t);
+}
+
 /** A comparison as the screen and the PDF present it. */
 export function describeComparison(comparison: Comparison, formatter: Formatter) {
   const { sessions, timelines, missingCount } = comparison;
@@ -71,8 +82,6 @@ export function describeComparison(comparison: Comparison, formatter: Formatter)
   const [before, after] = sessions;
   const pair = before && after && sessions.length === 2 ? ([before, after] as const) : null;
   const caveats = listComparisonCaveats(sessions);
-  const commonStandard =
-    before && !caveats.includes('standard') ? getStandard(before.standardId) : null;
   const levelRanges = sessions.map((session, index) =>
     t('compare:levelRange', {
       letter: getSessionLetter(index),
@@ -90,7 +99,7 @@ export function describeComparison(comparison: Comparison, formatter: Formatter)
     metrics: createMetricTable(sessions, formatter),
     chart: {
       series: timelines,
-      thresholds: commonStandard ? listThresholds(commonStandard, t) : [],
+      thresholds: listSharedThresholds(sessions, formatter),
     },
     chartSummary: levelRanges.join(' '),
   };
