@@ -6,26 +6,21 @@ import { Screen } from '@/design-system/screen';
 import { StateView } from '@/design-system/state-view';
 import { useApplication, useSettings } from '@/features/common/application-context';
 import { goBack } from '@/features/common/go-back';
+import { describeActiveCalibration } from '@/features/common/text/calibration-text';
 import { useFormatter } from '@/features/common/use-formatter';
 
 import { CalibrationForm } from './calibration-form';
 
 export function CalibrationScreen() {
   const application = useApplication();
-  const { t, formatDate, formatSignedDb } = useFormatter();
+  const formatter = useFormatter();
+  const { t } = formatter;
   const { deviceReferenceDb } = useSettings();
   const { calibration } = useStore(application.calibration.store);
   const isRecording = useStore(application.recorder.store, ({ session }) => session !== null);
 
-  const caption = calibration
-    ? t('calibration:current', {
-        offsetDb: formatSignedDb(calibration.offsetDb),
-        date: formatDate(
-          Date.parse(calibration.createdAt),
-          application.services.clock.getUtcOffsetMin(),
-        ),
-      })
-    : t('exposure:calibration.none');
+  const utcOffsetMin = application.services.clock.getUtcOffsetMin();
+  const caption = describeActiveCalibration(calibration, utcOffsetMin, formatter);
   const header = <Header title={t('calibration:title')} caption={caption} onBack={goBack} />;
 
   if (isRecording) {

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
   band: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   figures: { flex: 1, gap: spacing.xs },
   // Fixed columns: a MetricGrid would rewrap, and resize the chart, as the values change width.
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   column: { gap: spacing.xs },
   cell: { flex: 1 },
 });

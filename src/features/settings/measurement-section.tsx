@@ -1,36 +1,24 @@
-import { router } from 'expo-router';
-import { useStore } from 'zustand';
-
-import { MenuRow } from '@/design-system/menu-row';
 import { Section } from '@/design-system/section';
 import { DOSE_THRESHOLDS } from '@/domain/exposure/standard';
 import { SUSTAINED_LEVELS } from '@/domain/session/session-event';
-import { useApplication, useSettings } from '@/features/common/application-context';
+import { CalibrationRow } from '@/features/calibration/calibration-row';
+import { useSettings } from '@/features/common/application-context';
 import { ChoiceRow } from '@/features/common/choice-row';
 import { useFormatter } from '@/features/common/use-formatter';
 
-import { describeActiveCalibration, listSustainedDurationOptions } from './settings-text';
+import { listSustainedDurationOptions } from './settings-text';
 import { useUpdateSettings } from './use-update-settings';
 
 /** The settings that a session copies when it starts. */
 export function MeasurementSection() {
   const formatter = useFormatter();
   const { t } = formatter;
-  const application = useApplication();
-  const { calibration } = useStore(application.calibration.store);
-  const utcOffsetMin = application.services.clock.getUtcOffsetMin();
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
 
   return (
     <Section title={t('settings:section.measurement')} footnote={t('settings:appliesToNew')}>
-      <MenuRow
-        icon="calibration"
-        iconTone={calibration === null ? 'action' : undefined}
-        title={t('settings:calibration')}
-        caption={describeActiveCalibration(calibration, utcOffsetMin, formatter)}
-        onPress={() => router.push('/calibration')}
-      />
+      <CalibrationRow />
       <ChoiceRow
         icon="waveform"
         title={t('settings:sustainedLevel.title')}

@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import { useStore } from 'zustand';
+
+import { MenuRow } from '@/design-system/menu-row';
+import { useApplication } from '@/features/common/application-context';
+import { describeActiveCalibration } from '@/features/common/text/calibration-text';
+import { useFormatter } from '@/features/common/use-formatter';
+
+/** Shows the active calibration and opens its screen. */
+export function CalibrationRow() {
+  const formatter = useFormatter();
+  const application = useApplication();
+  const { calibration } = useStore(application.calibration.store);
+  const utcOffsetMin = application.services.clock.getUtcOffsetMin();
+
+  return (
+    <MenuRow
+      icon="calibration"
+      iconTone={calibration === null ? 'action' : undefined}
+      title={formatter.t('calibration:title')}
+      caption={describeActiveCalibration(calibration, utcOffsetMin, formatter)}
+      onPress={() => router.push('/calibration')}
+    />
+  );
+}
