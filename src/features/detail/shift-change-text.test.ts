@@ -14,7 +14,7 @@ async function describeShift(shiftHoursText) {
 
 test('a doubled shift adds the exchange rate to the TWA', async () => {
   expect(await describeShift(' 16,0 ')).toEqual({
-    text: 'New result: Limit exceeded (TWA 93.0 dB(A))',
+    text: 'New result: Limit exceeded · TWA 93.0 dB(A)',
     color: 'overLimit',
   });
 });

@@ -4,7 +4,7 @@ import { createFormatter } from '@/application/localization/formatter';
 import { expandSegments } from '@dev/sample-data/add-scripted-session';
 import { loadScriptedDetail } from '@test/support/load-scripted-detail';
 
-import { createTimelineChart } from './timeline-chart';
+import { createTimelineChart, describeResolution } from './timeline-chart';
 
 const TEN_MINUTES = expandSegments([{ levelDb: 70, durationSec: 600 }]);
 
@@ -51,4 +51,13 @@ test('draws numbered marks and pauses', async () => {
     { t: 40, label: '2' },
   ]);
   expect(chart.pauseTimes).toEqual([20]);
+});
+
+test.each([
+  [360, null],
+  [600, 'Each point is the highest level in 2 s.'],
+])('a session of %d s has the resolution note %j', async (durationSec, expected) => {
+  const detail = await loadScriptedDetail({ levels: TEN_MINUTES.slice(0, durationSec) });
+
+  expect(describeResolution(detail, createFormatter('en'))).toBe(expected);
 });

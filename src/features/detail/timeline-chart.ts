@@ -53,3 +53,14 @@ export function createTimelineChart(
     formatReadout,
   };
 }
+
+/** A reduced trace follows the maxima, so it lies above the Leq. Null with one point per second. */
+export function describeResolution(
+  { timeline }: SessionDetail,
+  { t, formatDuration }: Formatter,
+): string | null {
+  const [point] = timeline;
+  const pointDurationSec = point ? point.endT - point.startT : 0;
+  if (pointDurationSec <= 1) return null;
+  return t('detail:timeline.resolution', { duration: formatDuration(pointDurationSec) });
+}

@@ -1,13 +1,30 @@
+import { View } from 'react-native';
+
+import { AppText } from '@/design-system/app-text';
 import { LevelChart } from '@/design-system/charts/level-chart';
 import type { SessionEvent } from '@/domain/session/session-event';
 import { useFormatter } from '@/features/common/use-formatter';
 
 import type { SessionDetail } from './load-session-detail';
-import { createTimelineChart, getEventSpan } from './timeline-chart';
+import { createTimelineChart, describeResolution, getEventSpan } from './timeline-chart';
 
 type TimelineProps = { detail: SessionDetail; selectedEvent: SessionEvent | null };
 
 export function Timeline({ detail, selectedEvent }: TimelineProps) {
-  const chart = createTimelineChart(detail, useFormatter());
-  return <LevelChart {...chart} highlight={selectedEvent && getEventSpan(selectedEvent)} />;
+  const formatter = useFormatter();
+  const resolution = describeResolution(detail, formatter);
+
+  return (
+    <View>
+      <LevelChart
+        {...createTimelineChart(detail, formatter)}
+        highlight={selectedEvent && getEventSpan(selectedEvent)}
+      />
+      {resolution !== null && (
+        <AppText variant="small" color="tertiary" align="right" maxFontSizeMultiplier={1.3}>
+          {resolution}
+        </AppText>
+      )}
+    </View>
+  );
 }
