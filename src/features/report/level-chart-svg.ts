@@ -17,6 +17,8 @@ import {
   renderSvg,
 } from './svg-parts';
 
+const THRESHOLD_LABEL_SPACING_PX = 150;
+
 /** The patterns tell the lines apart in greyscale. */
 const THRESHOLD_STROKES = {
   action: { width: 1, dashArray: '4 3' },
@@ -52,6 +54,25 @@ function renderMarkers({ plot, marks, pauseXs }: LevelChartGeometry): HtmlConten
   ];
 }
 
+/**
+ * A page is wide and its chart can be low, so action levels are labelled side by side, each on its
+ * own line. Stacked as on a screen, a label could land on another level's line.
+ */
+function renderThresholdLabels({ thresholds }: LevelChartGeometry): HtmlContent {
+  return [...thresholds].reverse().map(({ label, labelX, labelY, y, tone }, index) => {
+    const position =
+      tone === 'action'
+        ? { x: labelX + index * THRESHOLD_LABEL_SPACING_PX, y }
+        : { x: labelX, y: labelY };
+    return renderLabel(label, {
+      ...position,
+      color: printTones[tone].foreground,
+      isStrong: true,
+      hasHalo: true,
+    });
+  });
+}
+
 /** The level chart of the screens, in print colours. `formatTime` labels a measured second. */
 export function renderLevelChart(
   data: LevelChartData,
@@ -75,15 +96,7 @@ export function renderLevelChart(
       ),
     ),
     renderMarkers(geometry),
-    thresholds.map(({ label, labelX: x, labelY: y, tone }) =>
-      renderLabel(label, {
-        x,
-        y,
-        color: printTones[tone].foreground,
-        isStrong: true,
-        hasHalo: true,
-      }),
-    ),
+    renderThresholdLabels(geometry),
     geometry.timeTicks.map(({ t, x, anchor }) => [
       renderPath(`M${x} ${plot.bottom}v4`, printColors.textSecondary),
       renderLabel(formatTime(t), { x, y: timeLabelY, anchor }),

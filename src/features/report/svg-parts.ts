@@ -40,7 +40,7 @@ export function renderLabel(text: string | number, options: LabelOptions): Html 
       stroke-width="${haloWidth}"
       >${text}</text
     >`;
-  return html`${hasHalo && renderText(4)}${renderText(0)}`;
+  return html`${hasHalo && renderText(5)}${renderText(0)}`;
 }
 
 export function renderPath(
