@@ -1,4 +1,6 @@
 /** One line per language. `require` defers evaluating a file until its language is read. */
 export const ARTICLE_LOADERS: Partial<Record<string, () => unknown>> = {
   en: () => require('./en.json'),
+  es: () => require('./es.json'),
+  'pt-BR': () => require('./pt-BR.json'),
 };
