@@ -3,4 +3,6 @@ export const ARTICLE_LOADERS: Partial<Record<string, () => unknown>> = {
   en: () => require('./en.json'),
   es: () => require('./es.json'),
   'pt-BR': () => require('./pt-BR.json'),
+  de: () => require('./de.json'),
+  nl: () => require('./nl.json'),
 };
