@@ -5,4 +5,6 @@ export const ARTICLE_LOADERS: Partial<Record<string, () => unknown>> = {
   'pt-BR': () => require('./pt-BR.json'),
   de: () => require('./de.json'),
   nl: () => require('./nl.json'),
+  fr: () => require('./fr.json'),
+  it: () => require('./it.json'),
 };
