@@ -10,6 +10,7 @@ import {
   renderRecording,
   stopRecording,
 } from '@test/support/meter-actions';
+import { renderApp } from '@test/support/render-app';
 
 const SILENCE_MS = 3000;
 
@@ -46,6 +47,20 @@ describe('background', () => {
     await press('Pause');
     await leaveAndReturn(app);
     expect(screen.queryByText('Resume?')).toBeNull();
+  });
+
+  test("Android's permission dialog, which reports as background, does not pause", async () => {
+    const app = await renderApp({ url: '/meter' });
+    const { device, levelSource } = app.services;
+    const startLevelSource = levelSource.start;
+    jest.spyOn(levelSource, 'start').mockImplementation((options) => {
+      device.setVisibility('background');
+      device.setVisibility('foreground');
+      return startLevelSource(options);
+    });
+    await app.startSession();
+    await app.feed(80, 2);
+    expect(screen.getByText('Recording 0:02')).toBeOnTheScreen();
   });
 
   test('stays paused when the question is declined', async () => {

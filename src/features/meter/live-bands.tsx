@@ -71,7 +71,7 @@ export function RatingBand({ target }: LiveBandsProps) {
         ) : (
           <Metric label={t('meter:levelStatus.starting')} value={NO_VALUE} />
         )}
-        <AppText variant="caption" color="tertiary">
+        <AppText variant="caption" color="tertiary" align="right" style={styles.footnote}>
           {t('bands:lessCertain')}
         </AppText>
       </MetricGrid>
@@ -82,4 +82,5 @@ export function RatingBand({ target }: LiveBandsProps) {
 const styles = StyleSheet.create({
   // As high as the exposure band, so that the chart switch stays under the finger.
   band: { minHeight: 102, justifyContent: 'center', gap: spacing.xs },
+  footnote: { marginTop: 'auto' },
 });
