@@ -7,4 +7,6 @@ export const ARTICLE_LOADERS: Partial<Record<string, () => unknown>> = {
   nl: () => require('./nl.json'),
   fr: () => require('./fr.json'),
   it: () => require('./it.json'),
+  ja: () => require('./ja.json'),
+  'zh-Hans': () => require('./zh-Hans.json'),
 };
