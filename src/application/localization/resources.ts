@@ -1,4 +1,6 @@
 import * as en from '@/content/locales/en';
+import * as es from '@/content/locales/es';
+import * as ptBR from '@/content/locales/pt-BR';
 
 /** UI strings by language and namespace. Each locale directory lists its namespaces in index.ts. */
-export const RESOURCES = { en };
+export const RESOURCES = { en, es, 'pt-BR': ptBR };
