@@ -18,7 +18,9 @@ function formatRecords(records: CsvValue[][]): string {
 export function createCsvLines<Row>(columns: CsvColumns<Row>, rows: readonly Row[]): string {
   if (rows.length === 0) return '';
   const readers = Object.values(columns);
-  return LINE_BREAK + formatRecords(rows.map((row) => readers.map((readValue) => readValue(row))));
+  const lines = formatRecords(rows.map((row) => readers.map((readValue) => readValue(row))));
+  // Unlike +, join copies into one flat string, which frees Papa Parse's fragment for each cell.
+  return [LINE_BREAK, lines].join('');
 }
 
 /** RFC 4180, with the byte order mark that Excel needs to read UTF-8. */
