@@ -1,8 +1,10 @@
 import * as de from '@/content/locales/de';
 import * as en from '@/content/locales/en';
 import * as es from '@/content/locales/es';
+import * as fr from '@/content/locales/fr';
+import * as it from '@/content/locales/it';
 import * as nl from '@/content/locales/nl';
 import * as ptBR from '@/content/locales/pt-BR';
 
 /** UI strings by language and namespace. Each locale directory lists its namespaces in index.ts. */
-export const RESOURCES = { en, es, 'pt-BR': ptBR, de, nl };
+export const RESOURCES = { en, es, 'pt-BR': ptBR, de, nl, fr, it };
