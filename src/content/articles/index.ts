@@ -9,4 +9,6 @@ export const ARTICLE_LOADERS: Partial<Record<string, () => unknown>> = {
   it: () => require('./it.json'),
   ja: () => require('./ja.json'),
   'zh-Hans': () => require('./zh-Hans.json'),
+  ko: () => require('./ko.json'),
+  pl: () => require('./pl.json'),
 };
