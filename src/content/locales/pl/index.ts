@@ -1,0 +1,17 @@
+export { default as assessment } from './assessment.json';
+export { default as bands } from './bands.json';
+export { default as calibration } from './calibration.json';
+export { default as common } from './common.json';
+export { default as compare } from './compare.json';
+export { default as detail } from './detail.json';
+export { default as exposure } from './exposure.json';
+export { default as home } from './home.json';
+export { default as knowledge } from './knowledge.json';
+export { default as meter } from './meter.json';
+export { default as onboarding } from './onboarding.json';
+export { default as protector } from './protector.json';
+export { default as report } from './report.json';
+export { default as settings } from './settings.json';
+export { default as setup } from './setup.json';
+export { default as standards } from './standards.json';
+export { default as storage } from './storage.json';
