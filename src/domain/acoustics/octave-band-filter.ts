@@ -32,7 +32,7 @@ function designBandPass(centerHz: number, sampleRateHz: number) {
 
 /**
  * Returns a function that gives the mean energy of consecutive blocks within one octave band.
- * The sections share one loop for the same reason as in `createWeightingFilter`.
+ * The transposed direct form II sections share one loop, as in `createWeightingFilter`.
  */
 export function createOctaveBandFilter(
   centerHz: number,
@@ -50,17 +50,21 @@ export function createOctaveBandFilter(
     const sampleCount = block.length;
 
     for (let index = 0; index < sampleCount; index += 1) {
-      const lower = (block[index] as number) - lowerA1 * lower1 - lowerA2 * lower2;
-      const middle = lower - lower2 - middleA1 * middle1 - middleA2 * middle2;
-      const upper = middle - middle2 - upperA1 * upper1 - upperA2 * upper2;
-      const output = upper - upper2;
-      energySum += output * output;
-      lower2 = lower1;
-      lower1 = lower;
-      middle2 = middle1;
-      middle1 = middle;
-      upper2 = upper1;
-      upper1 = upper;
+      const sample = block[index] as number;
+
+      const lower = sample - lower1;
+      lower1 = lower2 + lowerA1 * lower;
+      lower2 = sample + lowerA2 * lower;
+
+      const middle = lower - middle1;
+      middle1 = middle2 + middleA1 * middle;
+      middle2 = lower + middleA2 * middle;
+
+      const upper = middle - upper1;
+      upper1 = upper2 + upperA1 * upper;
+      upper2 = middle + upperA2 * upper;
+
+      energySum += upper * upper;
     }
 
     state = { lower1, lower2, middle1, middle2, upper1, upper2 };

@@ -12,7 +12,7 @@ export type WeightedBlock = {
 /**
  * Returns a function that applies A and C weighting to consecutive blocks.
  *
- * The three direct form II biquads share one loop and keep their state in local variables, because
+ * The three transposed direct form II biquads share one loop and keep their state in local variables, because
  * Hermes interprets bytecode: a pass or a call per biquad doubles the cost (`npm run bench`).
  */
 export function createWeightingFilter(
@@ -35,17 +35,17 @@ export function createWeightingFilter(
     for (let index = 0; index < sampleCount; index += 1) {
       const sample = block[index] as number;
 
-      const high = sample - highA1 * high1 - highA2 * high2;
-      const low = high - high1 - high1 + high2 - lowA1 * low1 - lowA2 * low2;
-      const cSample = low + lowB1 * low1;
-      const extra = cSample - extraA1 * extra1 - extraA2 * extra2;
-      const aSample = extra - extra1 - extra1 + extra2;
-      high2 = high1;
-      high1 = high;
-      low2 = low1;
-      low1 = low;
-      extra2 = extra1;
-      extra1 = extra;
+      const high = sample + high1;
+      high1 = high2 - sample - sample - highA1 * high;
+      high2 = sample - highA2 * high;
+
+      const cSample = high + low1;
+      low1 = lowB1 * high - lowA1 * cSample - low2;
+      low2 = lowA2 * cSample;
+
+      const aSample = cSample + extra1;
+      extra1 = extra2 - cSample - cSample - extraA1 * aSample;
+      extra2 = cSample - extraA2 * aSample;
 
       const rawEnergy = sample * sample;
       const cEnergy = cSample * cSample;
