@@ -48,8 +48,10 @@ describe('bundled articles', () => {
     );
   });
 
-  it.each(LANGUAGES)('registers only %s articles under that language', (language) => {
-    expect(readArticles(language).filter(({ lang }) => lang !== language)).toEqual([]);
+  it.each(LANGUAGES)('has every article in %s', (language) => {
+    expect(readArticles(language)).toMatchObject(
+      englishArticles.map(({ id, tag }) => ({ id, tag, lang: language })),
+    );
   });
 });
 
