@@ -45,8 +45,11 @@ export function createMicrophone({ levelSource, device }: Services) {
     const unsubscribe = device.subscribeToVisibility((visibility) => {
       if (visibility === 'background') interrupt('background');
     });
+    // The automatic screen lock would send the app to the background.
+    device.setKeepAwake(true);
 
     return () => {
+      device.setKeepAwake(false);
       clearInterval(interval);
       unsubscribe();
     };

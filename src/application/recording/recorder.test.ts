@@ -37,6 +37,13 @@ describe('start', () => {
     expect(app.levelSource.isStarted()).toBe(true);
   });
 
+  test('keeps the screen awake for the level monitor too', async () => {
+    await app.levelMonitor.start({ standardId: 'osha' });
+    expect(app.device.state.isKeptAwake).toBe(true);
+    app.levelMonitor.stop();
+    expect(app.device.state.isKeptAwake).toBe(false);
+  });
+
   test('copies the calibration, so that a later change does not alter the session', async () => {
     await app.calibration.saveCalibration({
       offsetDb: 2.5,

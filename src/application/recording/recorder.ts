@@ -54,7 +54,6 @@ export function createRecorder(dependencies: RecorderDependencies) {
   function publishStatus(header: SessionHeader, pauseReason: PauseReason | null): void {
     const session: OpenSession = { ...header, status: pauseReason ? 'paused' : 'recording' };
     writer.enqueue({ sessionId: session.id, session });
-    device.setKeepAwake(pauseReason === null);
     store.setState({ session, pauseReason });
   }
 
@@ -134,7 +133,6 @@ export function createRecorder(dependencies: RecorderDependencies) {
     recording = null;
     getPauseSec = null;
     releaseMicrophone();
-    device.setKeepAwake(false);
 
     if (result) {
       await library.addSession(result.session, result.events);
