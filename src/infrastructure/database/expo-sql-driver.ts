@@ -1,5 +1,6 @@
 import { Directory, File } from 'expo-file-system';
 import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
+import { Platform } from 'react-native';
 
 import type { DatabaseDirectory, SqlDriver } from './sql-driver';
 
@@ -14,6 +15,15 @@ function getFile(fileName: string): File {
   return new File(getDirectory(), fileName);
 }
 
+/**
+ * Android's picker returns the user's own file. The iOS picker returns a copy in the temporary
+ * directory, where it would outlive "Delete all data".
+ */
+function importFile(sourceUri: string, fileName: string): Promise<void> {
+  const source = new File(sourceUri);
+  return Platform.OS === 'ios' ? source.move(getFile(fileName)) : source.copy(getFile(fileName));
+}
+
 const directory: DatabaseDirectory = {
   getPath: (fileName) => `${defaultDatabaseDirectory}/${fileName}`,
   getSizeBytes: (fileName) => getFile(fileName).size,
@@ -21,7 +31,7 @@ const directory: DatabaseDirectory = {
     getDirectory()
       .list()
       .map((entry) => entry.name),
-  importFile: (sourceUri, fileName) => new File(sourceUri).copy(getFile(fileName)),
+  importFile,
   renameFile: (fileName, newFileName) => getFile(fileName).rename(newFileName),
   deleteFile: async (fileName) => getFile(fileName).delete(),
 };
