@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import {
   type Calibration,
   type CalibrationInput,
+  DEFAULT_DEVICE_REFERENCE_DB,
   OFFSET_RANGE_DB,
 } from '@/domain/calibration/calibration';
 import { isInRange } from '@/domain/input/decimal';
@@ -16,6 +17,7 @@ export async function loadCalibrationService(
   settings: SettingsService,
   { clock, device }: Services,
 ) {
+  const { deviceModel } = device.info;
   const storedCalibration = await repository.findActiveCalibration();
   const store = createStore<{ calibration: Calibration | null }>(() => ({
     calibration: storedCalibration,
@@ -32,13 +34,20 @@ export async function loadCalibrationService(
       throw new RangeError(`offsetDb must be within [${min}, ${max}], received ${input.offsetDb}`);
     }
     const createdAt = new Date(clock.getEpochMs()).toISOString();
+    await settings.updateSettings({ calibratedDeviceModel: deviceModel });
     await activateCalibration({ ...input, id: device.generateUuid(), createdAt });
   }
 
   /** An offset is only valid for the device reference that it was measured with. */
   async function changeDeviceReference(deviceReferenceDb: number): Promise<void> {
     await activateCalibration(null);
-    await settings.updateSettings({ deviceReferenceDb });
+    await settings.updateSettings({ deviceReferenceDb, calibratedDeviceModel: deviceModel });
+  }
+
+  // An iCloud restore or a device transfer brings the database to a phone with another microphone.
+  const { calibratedDeviceModel } = settings.store.getState();
+  if (calibratedDeviceModel !== null && calibratedDeviceModel !== deviceModel) {
+    await changeDeviceReference(DEFAULT_DEVICE_REFERENCE_DB);
   }
 
   return {

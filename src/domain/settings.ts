@@ -19,6 +19,8 @@ export const settingsSchema = z.object({
   chartResolution: z.enum(['low', 'medium', 'high']).default('medium'),
   doseThreshold: z.enum(DOSE_THRESHOLDS).default('published'),
   deviceReferenceDb: z.number().default(DEFAULT_DEVICE_REFERENCE_DB),
+  /** The phone model that the calibration and `deviceReferenceDb` were set on. */
+  calibratedDeviceModel: z.string().nullable().default(null),
   languageOverride: z.enum(LANGUAGES).nullable().default(null),
   inspectorName: z.string().nullable().default(null),
   companyName: z.string().nullable().default(null),

@@ -78,9 +78,11 @@ describe('a restore', () => {
   test('copies every table except the calibrations to a new phone', async () => {
     await restoreBackup();
 
+    const backupTables = readTables(backupPath);
     expect(readTables(target.databasePath)).toEqual({
-      ...readTables(backupPath),
+      ...backupTables,
       calibrations: [],
+      settings: backupTables.settings.filter(({ name }) => name !== 'calibratedDeviceModel'),
     });
     expect(target.settings.store.getState().companyName).toBe('Acústica Ltda');
   });

@@ -8,7 +8,11 @@ import { countRecords, visitRecordBatches } from './record-batches';
 import { RECORD_TABLES, type RecordTable } from './record-tables';
 
 /** These describe one phone, as its calibrations do, and are never restored. */
-const DEVICE_SETTINGS: (keyof Settings)[] = ['deviceReferenceDb', 'lastBackupAt'];
+const DEVICE_SETTINGS: (keyof Settings)[] = [
+  'deviceReferenceDb',
+  'calibratedDeviceModel',
+  'lastBackupAt',
+];
 
 /** Validation has shown that both schemas have the same columns in the same order. */
 async function copyMissingRecords(
