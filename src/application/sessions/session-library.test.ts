@@ -43,6 +43,12 @@ describe('list', () => {
     expect(await listNames({ search: character })).toEqual([`Fan 50${character}`]);
   });
 
+  test('accepts a pasted page of text as a search', async () => {
+    await addSession({ name: 'Fan' });
+
+    expect(await listNames({ search: 'pump '.repeat(2000) })).toEqual([]);
+  });
+
   test('does not count an inconclusive session as OK', async () => {
     await addSession({ name: 'Quiet' });
     await addSession({ name: 'Short', levels: createLevels(70, 5) });

@@ -7,6 +7,7 @@ import {
   nameFieldSchema,
   withFieldError,
 } from '@/domain/input/field-schemas';
+import { cleanText } from '@/domain/input/text';
 
 const TYPED_LEVEL_RANGE_DB = { min: 30, max: 150 };
 
@@ -14,7 +15,7 @@ const TYPED_LEVEL_RANGE_DB = { min: 30, max: 150 };
 function createDurationFieldSchema(unit: DurationUnit) {
   return z
     .string()
-    .transform((text) => parseDurationSec(text.trim() || '0', unit))
+    .transform((text) => parseDurationSec(cleanText(text) || '0', unit))
     .refine((durationSec) => durationSec !== null, withFieldError({ code: 'notANumber' }))
     .transform((durationSec) => durationSec ?? 0);
 }

@@ -1,4 +1,4 @@
-const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
+const DECIMAL_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)$/;
 
 /**
  * Parses a typed number: decimal point or comma, spaces around it or after its sign, a typographic

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { isInRange, type NumberRange, parseDecimal } from './decimal';
-import { isTextWithinLength } from './text';
+import { cleanText, isTextWithinLength } from './text';
 
 export const MAX_NAME_LENGTH = 80;
 export const MAX_TEXT_LENGTH = 200;
@@ -25,7 +25,7 @@ export function withFieldError(error: FieldError) {
 function createTextSchema(maxLength: number) {
   return z
     .string()
-    .trim()
+    .overwrite(cleanText)
     .refine(
       (text) => isTextWithinLength(text, maxLength),
       withFieldError({ code: 'tooLong', maxLength }),
@@ -45,7 +45,7 @@ export const optionalTextFieldSchema = createTextSchema(MAX_TEXT_LENGTH).transfo
 export function createNumberFieldSchema(range: NumberRange) {
   return z
     .string()
-    .trim()
+    .overwrite(cleanText)
     .refine((text) => text !== '', withFieldError({ code: 'required' }))
     .refine((text) => parseDecimal(text) !== null, withFieldError({ code: 'notANumber' }))
     .transform((text) => parseDecimal(text) ?? NaN)

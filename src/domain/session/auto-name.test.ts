@@ -18,6 +18,7 @@ describe('createAutoName', () => {
     [{ site: ' Plant B ', room: 'Roof', machine: 'Fan' }, 'Plant B'],
     [{ site: '  ', room: 'Roof', machine: 'Fan' }, 'Roof'],
     [{ site: '', room: '', machine: 'Fan' }, 'Fan'],
+    [{ site: '\u200B', room: 'Roof\0', machine: '' }, 'Roof'],
     [BLANK_FIELDS, 'Inspection'],
   ])('names %j after %s', (fields, expectedSubject) => {
     expect(createAutoName(fields, OPTIONS)).toBe(`HVAC – ${expectedSubject} – 2027-01-08 01:15`);

@@ -3,7 +3,7 @@ import utc from 'dayjs/plugin/utc';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 import { MAX_NAME_LENGTH } from '@/domain/input/field-schemas';
-import { isTextWithinLength, truncateText } from '@/domain/input/text';
+import { cleanText, isTextWithinLength, truncateText } from '@/domain/input/text';
 
 dayjs.extend(utc);
 
@@ -26,7 +26,7 @@ export function createAutoName(
   { site, room, machine }: NamingFields,
   { modeLabel, fallbackSubject, epochMs, utcOffsetMin }: AutoNameOptions,
 ): string {
-  const subject = site.trim() || room.trim() || machine.trim() || fallbackSubject;
+  const subject = cleanText(site) || cleanText(room) || cleanText(machine) || fallbackSubject;
   const timestamp = dayjs.utc(epochMs).add(utcOffsetMin, 'minute').format('YYYY-MM-DD HH:mm');
   const joinParts = (text: string) => [modeLabel, text, timestamp].join(SEPARATOR);
 

@@ -18,6 +18,11 @@ const parseSessionForm = (overrides) => parseForm(sessionFormSchema, { ...INPUT,
 test.each([
   ['site', '  Plant B ', 'Plant B'],
   ['site', '   ', null],
+  ['site', 'Plant\0 B', 'Plant B'],
+  ['site', 'Plant \uD83DB', 'Plant B'],
+  ['site', '\u202E Plant B', 'Plant B'],
+  ['notes', 'Guard\topen\nFan on', 'Guard\topen\nFan on'],
+  ['shiftHours', '\u200E7,5', 7.5],
   ['shiftHours', '7,5', 7.5],
   ['shiftHours', '0.5', 0.5],
   ['shiftHours', '16', 16],
@@ -28,6 +33,9 @@ test.each([
 
 test.each([
   ['name', '  ', { code: 'required' }],
+  ['name', '\u200B\0', { code: 'required' }],
+  ['name', 'x'.padEnd(1_000_000, '\u0301'), { code: 'tooLong', maxLength: 80 }],
+  ['shiftHours', 'h'.padStart(1_000_000, '1'), { code: 'notANumber' }],
   ['name', 'x'.repeat(81), { code: 'tooLong', maxLength: 80 }],
   ['notes', 'x'.repeat(201), { code: 'tooLong', maxLength: 200 }],
   ['shiftHours', '', { code: 'required' }],
