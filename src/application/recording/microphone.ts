@@ -3,10 +3,13 @@ import type { Services } from '@/application/ports/services';
 import { isFiniteReading } from '@/domain/session/create-sample';
 
 const SIGNAL_CHECK_INTERVAL_MS = 500;
-const NO_SIGNAL_TIMEOUT_MS = 2000;
+export const NO_SIGNAL_TIMEOUT_MS = 2000;
 
 /** A phone call shows as either: the app leaves the foreground, or the input stops. */
 export type Interruption = 'background' | 'noSignal';
+
+/** `background`: the app left the foreground while the microphone was opening. */
+export type AcquireFailure = MicrophoneFailure | 'background';
 
 export type MicrophoneClient = LevelSourceOptions & {
   /** Called after the microphone has been released. */
@@ -56,10 +59,15 @@ export function createMicrophone({ levelSource, device }: Services) {
   }
 
   /** Takes the microphone from any other client. Resolves to null on success. */
-  async function acquire(client: MicrophoneClient): Promise<MicrophoneFailure | null> {
+  async function acquire(client: MicrophoneClient): Promise<AcquireFailure | null> {
     if (owner) release(owner);
     owner = client;
-    const failure = await levelSource.start({
+    // Android reports its permission dialog as `background`, so only the last visibility counts.
+    let isInBackground = false;
+    const unsubscribe = device.subscribeToVisibility((visibility) => {
+      isInBackground = visibility === 'background';
+    });
+    const startFailure = await levelSource.start({
       hasOctaveBands: client.hasOctaveBands,
       onReading(reading) {
         if (owner !== client || !isFiniteReading(reading)) return;
@@ -68,7 +76,8 @@ export function createMicrophone({ levelSource, device }: Services) {
       },
     });
 
-    // Android reports its permission dialog as `background`, so watching begins after the start.
+    unsubscribe();
+    const failure = startFailure ?? (isInBackground ? 'background' : null);
     if (failure !== null) release(client);
     else if (owner === client) stopWatching = watchForInterruptions(client);
     return failure;

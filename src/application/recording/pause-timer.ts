@@ -1,10 +1,11 @@
 import type { Clock } from '@/application/ports/device';
 
 /**
- * Returns a function that gives the whole seconds since this call. The monotonic clock stops while
- * Android is suspended and the wall clock can be set back, so the larger difference counts.
+ * Returns a function that gives the whole seconds since `initialMs` before this call. The monotonic
+ * clock stops while Android is suspended and the wall clock can be set back, so the larger
+ * difference counts.
  */
-export function startPauseTimer(clock: Clock): () => number {
+export function startPauseTimer(clock: Clock, initialMs: number): () => number {
   const startEpochMs = clock.getEpochMs();
   const startMonotonicMs = clock.getMonotonicMs();
   return () => {
@@ -12,6 +13,6 @@ export function startPauseTimer(clock: Clock): () => number {
       clock.getEpochMs() - startEpochMs,
       clock.getMonotonicMs() - startMonotonicMs,
     );
-    return Math.round(elapsedMs / 1000);
+    return Math.round((initialMs + elapsedMs) / 1000);
   };
 }

@@ -1,6 +1,8 @@
 import { openTestApplication } from '@test/support/open-test-application';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
+import { createSessionClock } from '@/domain/session/clock-time';
+
 let app;
 
 beforeEach(async () => {
@@ -27,6 +29,14 @@ describe('start', () => {
       null,
       'alreadyRecording',
     ]);
+  });
+
+  test('is paused when the app left the foreground while the microphone was opening', async () => {
+    const start = app.startRecording();
+    app.device.setVisibility('background');
+    await start;
+
+    expect([getPauseReason(), app.levelSource.isStarted()]).toEqual(['background', false]);
   });
 
   test('keeps the microphone when the level monitor stops afterwards', async () => {
@@ -165,6 +175,39 @@ describe('pause', () => {
 
     const session = await app.recorder.stop();
     expect(await listEvents(session, 'pause')).toMatchObject([{ startT: 10, pauseSec: 90 }]);
+  });
+
+  test('a pause without signal includes the time that its detection took', async () => {
+    vi.advanceTimersByTime(2500);
+    app.clock.advanceBy(60_000);
+    await app.recorder.resume();
+
+    const session = await app.recorder.stop();
+    expect(await listEvents(session, 'pause')).toMatchObject([{ pauseSec: 62 }]);
+  });
+
+  test('a mark straight after a resume has a clock time after the pause', async () => {
+    app.recorder.pause('user');
+    app.clock.advanceBy(600_000);
+    await app.recorder.resume();
+    const mark = app.recorder.addMark();
+    app.feedLevel(80, 5);
+
+    const session = await app.recorder.stop();
+    const clock = createSessionClock(session, await listEvents(session, 'pause'));
+    expect(clock.getEventEpochMs(mark) - Date.parse(session.startedAt)).toBe(611_000);
+  });
+
+  test('backgrounding during a resume leaves the session paused', async () => {
+    app.recorder.pause('user');
+    const resume = app.recorder.resume();
+    app.device.setVisibility('background');
+
+    expect([await resume, getPauseReason(), app.levelSource.isStarted()]).toEqual([
+      null,
+      'user',
+      false,
+    ]);
   });
 
   test('a failed resume leaves the session paused', async () => {

@@ -16,7 +16,13 @@ import {
 import type { SessionEvent } from '@/domain/session/session-event';
 
 import { createLiveStore } from './measurement';
-import type { Interruption, Microphone, MicrophoneClient } from './microphone';
+import {
+  type AcquireFailure,
+  type Interruption,
+  type Microphone,
+  type MicrophoneClient,
+  NO_SIGNAL_TIMEOUT_MS,
+} from './microphone';
 import { startPauseTimer } from './pause-timer';
 import { createRecording, type Recording } from './recording';
 
@@ -64,7 +70,7 @@ export function createRecorder(dependencies: RecorderDependencies) {
     void stop().then((session) => session && notices.addNotice({ type: 'maxDuration', session }));
   }
 
-  async function acquireMicrophone(hasOctaveBands: boolean): Promise<MicrophoneFailure | null> {
+  async function acquireMicrophone(hasOctaveBands: boolean): Promise<AcquireFailure | null> {
     const newClient = { hasOctaveBands, onReading: addReading, onInterruption: pause };
     client = newClient;
     const failure = await microphone.acquire(newClient);
@@ -85,25 +91,28 @@ export function createRecorder(dependencies: RecorderDependencies) {
   async function start(setup: SessionSetup): Promise<StartFailure | null> {
     if (isActive()) return 'alreadyRecording';
     const failure = await acquireMicrophone(setup.hasOctaveBands);
-    if (failure !== null) return failure;
+    if (failure !== null && failure !== 'background') return failure;
 
     recording = createRecording(createHeader(setup), { device, liveStore, writer });
-    publishStatus(recording.header, null);
+    if (failure === 'background') pause(failure);
+    else publishStatus(recording.header, null);
     return null;
   }
 
   function pause(reason: PauseReason): void {
     if (recording === null || getPauseSec !== null) return;
     releaseMicrophone();
-    getPauseSec = startPauseTimer(clock);
+    // The signal was lost a timeout before it could be detected.
+    getPauseSec = startPauseTimer(clock, reason === 'noSignal' ? NO_SIGNAL_TIMEOUT_MS : 0);
     publishStatus(recording.header, reason);
   }
 
-  /** Resolves to null on success; after a failure the session stays paused. */
+  /** Resolves to a failure of the microphone, if any. The session then stays paused. */
   async function resume(): Promise<MicrophoneFailure | null> {
     const pausedRecording = recording;
     if (pausedRecording === null || client !== null) return null;
     const failure = await acquireMicrophone(pausedRecording.header.hasOctaveBands);
+    if (failure === 'background') return null;
     // `stop` may have run while the microphone was opening.
     if (failure !== null || recording !== pausedRecording || getPauseSec === null) return failure;
 

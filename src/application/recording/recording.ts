@@ -24,10 +24,17 @@ export function createRecording(
     writer.enqueue({ sessionId, samples: [sample], events: drafts.map(toEvent) }),
   );
 
-  function addEvent(draft: Omit<EventDraft, 'startT'>): SessionEvent {
-    const event = toEvent({ ...draft, startT: measurement.getDurationSec() });
+  function addEvent(draft: EventDraft): SessionEvent {
+    const event = toEvent(draft);
     writer.enqueue({ sessionId, events: [event] });
     return event;
+  }
+
+  function addMark(): SessionEvent {
+    const durationSec = measurement.getDurationSec();
+    // A mark at the `startT` of a pause has the clock time before that pause.
+    const startT = pauses.at(-1)?.startT === durationSec ? durationSec + 1 : durationSec;
+    return addEvent({ type: 'mark', startT, levelDb: liveStore.getState().level?.levelDb ?? null });
   }
 
   /** Null when no second was measured. */
@@ -44,9 +51,9 @@ export function createRecording(
     header,
     addReading: measurement.addReading,
     getDurationSec: measurement.getDurationSec,
-    addMark: () => addEvent({ type: 'mark', levelDb: liveStore.getState().level?.levelDb ?? null }),
+    addMark,
     addPause(pauseSec: number): void {
-      pauses.push(addEvent({ type: 'pause', pauseSec }));
+      pauses.push(addEvent({ type: 'pause', startT: measurement.getDurationSec(), pauseSec }));
     },
     complete,
   };
