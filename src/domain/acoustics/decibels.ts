@@ -12,7 +12,10 @@ export function calculateLeqDb(levelsDb: readonly number[]): number {
   return convertEnergyToDb(energySum / levelsDb.length);
 }
 
+/** Keeps floating-point error from rounding a level of exactly 84.95 dB down, under a bound. */
+const TIE_TOLERANCE_DB = 1e-9;
+
 /** Rounds to 0.1 dB, the resolution of every stored and compared level. Never returns -0. */
 export function roundDb(levelDb: number): number {
-  return Math.round(levelDb * 10) / 10 + 0;
+  return Math.round((levelDb + TIE_TOLERANCE_DB) * 10) / 10 + 0;
 }
