@@ -19,6 +19,7 @@ function describeDay(standardId: StandardId, task: Task) {
   return {
     reasons: describeDailyVerdict(exposure, formatter).reasons,
     sentences: describePriorityTask(exposure, formatter)?.sentences,
+    values: listDailyFigures(exposure, formatter).map((figure) => figure.value),
     labels: listDailyFigures(exposure, formatter).map((figure) => figure.label),
   };
 }
@@ -35,6 +36,11 @@ it('qualifies the figures and the longest duration after an overload', () => {
   const { labels, sentences } = describeDay('osha', OVERLOADED_TASK);
   expect(labels).toEqual(['TWA, 8 h, at least', 'Daily dose, at least']);
   expect(sentences?.at(-1)).toMatch(/true time may be less/);
+});
+
+it('gives no upper bound for the TWA after an overload', () => {
+  const { labels, values } = describeDay('osha', { ...OVERLOADED_TASK, durationSec: 900 });
+  expect([labels[0], values[0]]).toEqual(['TWA, 8 h, at least', '75.0']);
 });
 
 it('says when "No action" rests on part of a day', () => {

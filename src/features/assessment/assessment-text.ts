@@ -37,7 +37,9 @@ export function qualifyLabel(label: string, exposure: DailyExposure, t: Translat
 /** The TWA, which the EU directive calls LEX,8h. */
 export function getDailyLevelFigure(exposure: DailyExposure, formatter: Formatter): Figure {
   const { t } = formatter;
-  const { id, thresholdDb } = exposure.standard;
+  const { id } = exposure.standard;
+  // "Below 80" is an upper bound, which does not hold after an overload.
+  const thresholdDb = exposure.isOverloaded ? null : exposure.standard.thresholdDb;
   const label = t(id === 'eu' ? 'assessment:figure.lex' : 'exposure:figure.twa');
   const { isExact, ...figure } = formatTwa(exposure.twaDb, thresholdDb, formatter);
   return { label: isExact ? qualifyLabel(label, exposure, t) : label, ...figure };
