@@ -19,9 +19,9 @@ export type RatedProtector = {
   protectorType: ProtectorType;
 };
 
-/** The upper bounds lie just above the best single protectors on sale. */
+/** NRR labels end at 33. The other upper bounds only reject a mistyped rating. */
 export const RATING_RANGES_DB: Record<RatingScale, NumberRange> = {
-  NRR: { min: 0, max: 35 },
+  NRR: { min: 0, max: 33 },
   SNR: { min: 0, max: 40 },
   NRRsf: { min: 0, max: 30 },
 };
@@ -36,13 +36,13 @@ const DEFAULT_METHODS: Record<StandardId, ProtectorMethod> = {
 
 /** NRR is defined for C-weighted levels: 29 CFR 1910.95 Appendix B. */
 const NRR_A_WEIGHTING_CORRECTION_DB = 7;
-/** NIOSH 98-126 §1.5. */
+/** NIOSH 98-126: derating by 25%, 50% and 70%. */
 export const NIOSH_NRR_FACTORS: Record<ProtectorType, number> = {
   earmuffs: 0.75,
   formablePlugs: 0.5,
   otherPlugs: 0.3,
 };
-/** HSE L108 Appendix 3: allowance for real-world fit. */
+/** HSE's allowance for real-world fit. */
 const HSE_ALLOWANCE_DB = 4;
 
 export function getRatingScale(method: ProtectorMethod): RatingScale {
@@ -60,7 +60,7 @@ export function getDefaultMethod(standardId: StandardId, scale?: RatingScale): P
 function derateRating({ method, ratingDb, protectorType }: RatedProtector): number {
   switch (method) {
     case 'oshaField':
-      // OSHA Technical Manual, Section III, Chapter 5: a 50% safety factor.
+      // OSHA's 50% safety factor, applied after the correction.
       return (ratingDb - NRR_A_WEIGHTING_CORRECTION_DB) / 2;
     case 'oshaAppendixB':
       return ratingDb - NRR_A_WEIGHTING_CORRECTION_DB;

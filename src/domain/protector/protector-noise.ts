@@ -24,12 +24,12 @@ export type ProtectorNoise = {
   measuredLceqDb: number | null;
   /** The highest typed LAeq; null if every level was measured. */
   typedLeqDb: number | null;
-  /** The amount by which a day of more than 8 h lifts the TWA above `leqDb`. */
+  /** One exchange rate for each doubling of the day beyond 8 h. */
   longDayAllowanceDb: number;
   caveats: ProtectorCaveat[];
 };
 
-type WorkingDay = ExposureLevels & {
+type WorkingDay = Omit<ExposureLevels, 'twaDb'> & {
   standardId: StandardId;
   leqDb: number;
   durationSec: number;
@@ -38,10 +38,11 @@ type WorkingDay = ExposureLevels & {
 };
 
 function assessWorkingDay(day: WorkingDay) {
-  const { standardId, leqDb, twaDb } = day;
-  const isLongDay = day.durationSec > CRITERION_DURATION_SEC && twaDb !== null;
+  const { standardId, leqDb } = day;
+  const standard = getStandard(standardId);
+  const doublingCount = Math.max(0, Math.log2(day.durationSec / CRITERION_DURATION_SEC));
   // The ratings describe steady noise, so they cannot clear a peak that the standard acts on.
-  const hasHighPeak = decideVerdict({ ...day, twaDb: null }, getStandard(standardId)) !== 'ok';
+  const hasHighPeak = decideVerdict({ ...day, twaDb: null }, standard) !== 'ok';
   const caveats = [
     day.isOverloaded ? ('overload' as const) : null,
     day.hasShortRecording ? ('tooShort' as const) : null,
@@ -50,7 +51,7 @@ function assessWorkingDay(day: WorkingDay) {
   return {
     standardId,
     leqDb,
-    longDayAllowanceDb: isLongDay ? Math.max(0, roundDb(twaDb - leqDb)) : 0,
+    longDayAllowanceDb: roundDb(standard.exchangeDb * doublingCount),
     caveats: caveats.filter((caveat) => caveat !== null),
   };
 }

@@ -172,7 +172,16 @@ describe('noise of a session', () => {
     expect(result).toMatchObject({ protectedLevelDb: 91, status: 'insufficient' });
   });
 
-  it('adds the excess of the TWA in a long shift', async () => {
+  it('counts the levels under the dose threshold in a long shift', async () => {
+    const segments = [
+      { levelDb: 85, durationSec: 10 },
+      { levelDb: 79.9, durationSec: 10 },
+    ];
+    const result = await assessSession(segments, { shiftHours: 16 }, createCheck({ ratingDb: 11 }));
+    expect(result).toMatchObject({ protectedLevelDb: 86.2, status: 'insufficient' });
+  });
+
+  it('adds one exchange rate for a shift of 16 h', async () => {
     const result = await assessSession([{ levelDb: 92, durationSec: 20 }], { shiftHours: 16 });
     expect(result).toMatchObject({ protectedLevelDb: 88, status: 'insufficient' });
   });

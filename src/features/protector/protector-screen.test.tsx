@@ -41,7 +41,7 @@ it('rejects a rating beyond the scale and removes a saved check', async () => {
   await press(ROW_LABEL);
   await fill('NRR of the protector', '250');
   await press('Save');
-  expect(screen.getByText('Enter a value between 0 and 35.')).toBeOnTheScreen();
+  expect(screen.getByText('Enter a value between 0 and 33.')).toBeOnTheScreen();
 
   await fill('NRR of the protector', '33');
   await press('Save');

@@ -72,7 +72,7 @@ function listCaveats({ check, noise, result }: AssessedCheck, { t }: Formatter):
   if (caveats.length > 0) return caveats;
   if (result.lowestRatingDb === 0) return [t('protector:caveat.notNeeded')];
 
-  // 29 CFR 1910.95(j)(2).
+  // 29 CFR 1910.95(j).
   const levelDb = getStandard('osha').limitDb;
   const meetsOnlyOshaMinimum =
     noise.standardId === 'osha' &&
