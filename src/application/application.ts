@@ -92,7 +92,12 @@ async function createApplication(services: Services, storage: Storage) {
     unsavedSessions,
     library,
     assessments,
-    protectorChecks: createProtectorCheckService(storage.protectorChecks, dataVersion),
+    protectorChecks: createProtectorCheckService({
+      repository: storage.protectorChecks,
+      writer,
+      unsavedSessions,
+      dataVersion,
+    }),
     recorder,
     levelMonitor,
     exporter: createExporter(services),

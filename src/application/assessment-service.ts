@@ -56,9 +56,7 @@ export function createAssessmentService({
   }
 
   async function loadRecordedSource(session: Session): Promise<RecordedSource> {
-    const histogram = await library.getLevelHistogram(session.id);
-    if (histogram.length === 0) throw new Error(`Session ${session.id} has no samples`);
-    return createRecordedSource(session, histogram);
+    return createRecordedSource(session, await library.getLevelHistogram(session));
   }
 
   /** Steps from the stored duration, so that every one of several quick calls counts. */

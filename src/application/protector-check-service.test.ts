@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 
 import type { ProtectorCheck } from '@/domain/protector/protector-check';
 import { addScriptedSession } from '@dev/sample-data/add-scripted-session';
-import { openTestApplication } from '@test/support/open-test-application';
+import { createTemporaryDirectory, openTestApplication } from '@test/support/open-test-application';
 
 const CHECK: ProtectorCheck = {
   protectorName: 'Yellow earmuffs',
@@ -52,4 +52,14 @@ it('deletes a check with its owner', async () => {
   expect(await findRatingsDb()).toEqual([undefined, 25]);
   await assessments.deleteAssessment(assessmentOwner.id);
   expect(await findRatingsDb()).toEqual([undefined, undefined]);
+});
+
+it('saves the check of an unsaved session once storage has space again', async () => {
+  const app = await openTestApplication(createTemporaryDirectory());
+  app.sqlDriver.setWritesFailing(true);
+  const { id } = await app.recordSession([{ levelDb: 95, durationSec: 12 }]);
+  app.sqlDriver.setWritesFailing(false);
+
+  await app.protectorChecks.saveCheck({ type: 'session', id }, CHECK);
+  expect(await app.protectorChecks.findCheck({ type: 'session', id })).toEqual(CHECK);
 });

@@ -1,3 +1,5 @@
+import { sumDurationsSec } from '@/domain/assessment/assessment';
+import type { ExposurePeriod } from '@/domain/exposure/dose';
 import type { DataVersion } from '@/application/data-version';
 import type { Page, SessionChanges, SessionFilter, Storage } from '@/application/ports/storage';
 import type { Session, SessionMetadata } from '@/domain/session/session';
@@ -37,6 +39,22 @@ export function createSessionLibrary({
     return sessionLists.flat().filter(({ id }) => !seenIds.has(id) && seenIds.add(id));
   }
 
+  /**
+   * Null when samples are missing, as they are after a corrupt database made them unreadable. A
+   * dose calculated from the rest would be too low.
+   */
+  async function findLevelHistogram(session: Session): Promise<ExposurePeriod[] | null> {
+    const histogram = await getStorage(session.id).samples.getLevelHistogram(session.id);
+    return sumDurationsSec(histogram) === session.durationSec ? histogram : null;
+  }
+
+  /** Rejects where `findLevelHistogram` resolves to null. */
+  async function getLevelHistogram(session: Session): Promise<ExposurePeriod[]> {
+    const histogram = await findLevelHistogram(session);
+    if (histogram !== null) return histogram;
+    throw new Error(`session ${session.id} must have ${session.durationSec} samples`);
+  }
+
   /** Never rejects for a failed write: the session then stays in memory until writes succeed. */
   async function addSession(session: Session, events: readonly SessionEvent[]): Promise<void> {
     writer.enqueue({ sessionId: session.id, session, events });
@@ -73,8 +91,8 @@ export function createSessionLibrary({
       getStorage(sessionId).samples.listSamples(sessionId, page),
     getTimeline: (session: Session, maxPointCount: number) =>
       getStorage(session.id).samples.getTimeline(session, maxPointCount),
-    getLevelHistogram: (sessionId: string) =>
-      getStorage(sessionId).samples.getLevelHistogram(sessionId),
+    findLevelHistogram,
+    getLevelHistogram,
     listEvents: (sessionId: string, types: readonly EventType[], page?: Page) =>
       getStorage(sessionId).events.listEvents(sessionId, types, page),
     listSevereEvents: (sessionId: string, types: readonly EventType[], limit: number) =>

@@ -18,7 +18,7 @@ it.each(DOSE_THRESHOLDS)(
     const { application, library } = await openTestApplication();
     const script = { levels, doseThreshold, shiftHours: 10 };
     const session = await addScriptedSession(application, script);
-    const histogram = await library.getLevelHistogram(session.id);
+    const histogram = await library.getLevelHistogram(session);
 
     for (const standardId of STANDARD_IDS) {
       const expected = await addScriptedSession(application, { ...script, standardId });

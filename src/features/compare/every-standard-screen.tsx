@@ -32,8 +32,8 @@ export function EveryStandardScreen() {
 function EveryStandardView({ session }: { session: Session }) {
   const { t, formatNumber } = useFormatter();
   const { library } = useApplication();
-  const { id, standardId, shiftHours } = session;
-  const query = useQuery(useCallback(() => library.getLevelHistogram(id), [library, id]));
+  const { standardId, shiftHours } = session;
+  const query = useQuery(useCallback(() => library.getLevelHistogram(session), [library, session]));
   const limitations = listLimitations(session, t);
 
   return (

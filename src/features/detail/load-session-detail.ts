@@ -48,7 +48,7 @@ export async function loadSessionDetail(
     library.listEvents(sessionId, ['mark']),
     library.listEvents(sessionId, ['pause']),
     library.countEvents(sessionId),
-    session.standardId === 'osha' ? library.getLevelHistogram(sessionId) : null,
+    session.standardId === 'osha' ? library.findLevelHistogram(session) : null,
   ]);
   const listedEventCount = LISTED_EVENT_TYPES.reduce(
     (sum, type) => sum + (eventCounts[type] ?? 0),

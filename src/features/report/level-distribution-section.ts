@@ -1,7 +1,7 @@
 import { getStandard } from '@/domain/exposure/standard';
 import { classifyLevel, VERDICTS } from '@/domain/exposure/verdict';
 
-import type { Html } from './html';
+import { type Html, html } from './html';
 import type { SessionReport } from './load-session-report';
 import type { ReportContext } from './report-document';
 import { renderSection, renderShareBar, renderTable } from './report-parts';
@@ -11,6 +11,7 @@ export function renderLevelDistributionSection(
   { session, histogram }: SessionReport,
   { formatter }: ReportContext,
 ): Html {
+  if (histogram === null) return html``;
   const { t, formatDuration, formatPct } = formatter;
   const standard = getStandard(session.standardId);
   const { actionDb, limitDb } = standard;

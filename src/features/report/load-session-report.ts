@@ -1,5 +1,4 @@
 import type { Application } from '@/application/application';
-import type { ExposurePeriod } from '@/domain/exposure/dose';
 import type { ProtectorCheck } from '@/domain/protector/protector-check';
 import { LISTED_EVENT_TYPES, type SessionEvent } from '@/domain/session/session-event';
 import { loadSessionDetail, type SessionDetail } from '@/features/detail/load-session-detail';
@@ -10,7 +9,6 @@ export const MAX_PRINTED_EVENT_COUNT = 50;
 const RANKED_EVENT_TYPES = LISTED_EVENT_TYPES.filter((type) => type !== 'mark');
 
 export type SessionReport = SessionDetail & {
-  histogram: ExposurePeriod[];
   /** Every mark and the most severe other events, in time order. */
   printedEvents: SessionEvent[];
   protectorCheck: ProtectorCheck | null;
@@ -25,7 +23,7 @@ export async function loadSessionReport(
   if (detail === null) return null;
 
   const [histogram, severeEvents, protectorCheck] = await Promise.all([
-    detail.histogram ?? library.getLevelHistogram(sessionId),
+    detail.histogram ?? library.findLevelHistogram(detail.session),
     library.listSevereEvents(sessionId, RANKED_EVENT_TYPES, MAX_PRINTED_EVENT_COUNT),
     protectorChecks.findCheck({ type: 'session', id: sessionId }),
   ]);
