@@ -10,6 +10,7 @@ import { expoFilePicker } from '@/infrastructure/device/expo-file-picker';
 
 import { DevPanel } from './panel/dev-panel';
 import { createDevHandle } from './simulator/dev-handle';
+import { emulateFontScale } from './simulator/font-scale';
 import { FrameReportViewer } from './simulator/frame-report-viewer';
 import { createSimulator } from './simulator/simulator';
 
@@ -28,6 +29,9 @@ const views = { ReportViewer: FrameReportViewer };
 const launcher = createLauncher(services);
 const devHandle = createDevHandle(launcher, simulator);
 window.decimark = devHandle;
+
+const fontScale = Number(new URLSearchParams(location.search).get('fontScale'));
+if (fontScale > 1) emulateFontScale(fontScale);
 
 registerRootComponent(() => (
   <>

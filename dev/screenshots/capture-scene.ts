@@ -14,6 +14,18 @@ export const PHONES = [
 ];
 type Phone = (typeof PHONES)[number];
 
+const CONTROL_ROLES = [
+  'button',
+  'checkbox',
+  'link',
+  'menuitem',
+  'radio',
+  'searchbox',
+  'slider',
+  'switch',
+  'tab',
+  'textbox',
+];
 const MAX_FULL_HEIGHT = 6000;
 const LOADING_TIMEOUT_MS = 5000;
 /** Lets measured layouts and transitions finish after a resize. */
@@ -23,6 +35,7 @@ type CaptureOptions = {
   browser: Browser;
   origin: string;
   language: Language;
+  fontScale: number;
   phones: Phone[];
   outputDirectory: string;
 };
@@ -57,9 +70,24 @@ async function expandToFullHeight(page: Page, { width, height }: Phone): Promise
   await page.waitForTimeout(LAYOUT_DELAY_MS);
 }
 
-/** Prepares the scene once and captures it at each size. Rejects if the page logged an error. */
+/** Uses the names that Chromium computes for assistive technology. */
+async function assertControlsAreNamed(session: CDPSession): Promise<void> {
+  const { nodes } = await session.send('Accessibility.getFullAXTree');
+  const unnamedRoles = nodes
+    .filter(({ ignored, name }) => !ignored && !name?.value)
+    .map(({ role }) => String(role?.value))
+    .filter((role) => CONTROL_ROLES.includes(role));
+  if (unnamedRoles.length > 0) {
+    throw new Error(`Controls without an accessible name: ${unnamedRoles.join(', ')}.`);
+  }
+}
+
+/**
+ * Prepares the scene once and captures it at each size. Rejects if the page logged an error or a
+ * control has no accessible name.
+ */
 export async function captureScene(scene: NamedScene, options: CaptureOptions): Promise<void> {
-  const { browser, origin, language, phones, outputDirectory } = options;
+  const { browser, origin, language, fontScale, phones, outputDirectory } = options;
   await using context = await browser.newContext({
     deviceScaleFactor: 2,
     locale: language,
@@ -78,7 +106,7 @@ export async function captureScene(scene: NamedScene, options: CaptureOptions): 
     for (const phone of phones) {
       await emulatePhone(page, session, phone);
       if (phone === phones[0]) {
-        await app.open(origin);
+        await app.open(`${origin}/?fontScale=${fontScale}`);
         if (!scene.isFirstLaunch) await app.skipOnboarding();
         await scene.prepare?.(app);
         await waitUntilLoaded(page);
@@ -88,6 +116,7 @@ export async function captureScene(scene: NamedScene, options: CaptureOptions): 
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       if (scene.isFullHeight) await expandToFullHeight(page, phone);
       await saveScreenshot(phone.width);
+      await assertControlsAreNamed(session);
     }
   } catch (error) {
     await saveScreenshot('failure');

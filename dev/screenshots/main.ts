@@ -16,6 +16,7 @@ const CONCURRENT_SCENE_COUNT = 2;
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
 
 const optionsSchema = z.object({
+  'font-scale': z.coerce.number().min(1).max(4).default(1),
   language: z.enum(LANGUAGES).default('en'),
   only: z.array(z.string()).default(['']),
   pdf: z.boolean().default(false),
@@ -26,6 +27,7 @@ const optionsSchema = z.object({
 function parseOptions() {
   const { values } = parseArgs({
     options: {
+      'font-scale': { type: 'string' },
       language: { type: 'string' },
       only: { type: 'string', multiple: true },
       pdf: { type: 'boolean' },
@@ -44,7 +46,13 @@ function reportFailure(context: string, error: unknown): void {
 }
 
 async function captureScreenshots(
-  { language, only, size, 'skip-build': shouldSkipBuild }: z.infer<typeof optionsSchema>,
+  {
+    language,
+    only,
+    size,
+    'font-scale': fontScale,
+    'skip-build': shouldSkipBuild,
+  }: z.infer<typeof optionsSchema>,
   outputDirectory: string,
 ): Promise<void> {
   const phones = PHONES.filter(({ width }) => size === undefined || size === String(width));
@@ -56,7 +64,14 @@ async function captureScreenshots(
   const server = await serveWebBuild();
   try {
     await using browser = await launchChromium();
-    const options = { browser, origin: server.origin, language, phones, outputDirectory };
+    const options = {
+      browser,
+      origin: server.origin,
+      language,
+      fontScale,
+      phones,
+      outputDirectory,
+    };
     const runWorker = async () => {
       for (let scene = pendingScenes.shift(); scene; scene = pendingScenes.shift()) {
         await captureScene(scene, options).catch(reportFailure.bind(null, scene.name));
@@ -71,12 +86,14 @@ async function captureScreenshots(
 /** `--pdf` writes the sample reports in place of the screens. */
 async function runCapture(): Promise<void> {
   const options = parseOptions();
-  const outputDirectory = path.join(OUTPUT_DIRECTORY, options.language);
+  const { language, 'font-scale': fontScale } = options;
+  const directoryName = fontScale === 1 ? language : `${language}-font-scale-${fontScale}`;
+  const outputDirectory = path.join(OUTPUT_DIRECTORY, directoryName);
   await mkdir(outputDirectory, { recursive: true });
   if (!options.pdf) return captureScreenshots(options, outputDirectory);
 
   await using browser = await launchChromium();
-  await captureReports(browser, options.language, outputDirectory);
+  await captureReports(browser, language, outputDirectory);
 }
 
 runCapture().catch((error: unknown) => reportFailure('screenshots', error));

@@ -67,11 +67,11 @@ export const scenes: Scenes = {
   recording: createRecordingScene(),
   'over-limit': { prepare: (app) => record(app, 'grinder', { standardId: 'eu' }) },
   overload: createRecordingScene((app) => app.feed({ levelDb: 112, isOverloaded: true }, 5)),
-  'band-session': { prepare: (app) => record(app, 'office', OFFICE_SETUP) },
-  bands: {
+  bands: { prepare: (app) => record(app, 'office', OFFICE_SETUP) },
+  'band-session-level': {
     async prepare(app) {
       await record(app, 'office', OFFICE_SETUP);
-      await app.press(app.t('bands:title'));
+      await app.press(app.t('meter:chart.lastMinute'));
     },
   },
   paused: createRecordingScene((app) => app.press(app.t('meter:controls.pause'))),
