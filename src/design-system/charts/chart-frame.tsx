@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsStacked } from '../use-is-stacked';
+
 export type ChartSize = { width: number; height: number };
 
 export type ChartFrameProps = {
@@ -17,6 +19,8 @@ export function ChartFrame({
   children,
 }: ChartFrameProps & { children: (size: ChartSize) => ReactNode }) {
   const [size, setSize] = useState<ChartSize | null>(null);
+  // A stacked screen scrolls anyway, so its chart need not shrink to fit.
+  const minHeight = useIsStacked() ? 150 : 100;
 
   return (
     <View
@@ -27,14 +31,10 @@ export function ChartFrame({
         // A screen in a hidden tab can measure 0 × 0.
         if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
       }}
-      style={height === 'fill' ? styles.fill : { height }}
+      style={height === 'fill' ? { flexGrow: 1, minHeight } : { height }}
     >
       {/* Out of flow, so that the drawing cannot change the size it is measured by. */}
       <View style={StyleSheet.absoluteFill}>{size && children(size)}</View>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flexGrow: 1, minHeight: 120 },
-});

@@ -1,7 +1,11 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../tokens';
 import { ChartFrame, type ChartFrameProps } from './chart-frame';
 import { layoutLevelChart, type LevelChartData, type TracePoint } from './level-chart-geometry';
 import { LevelCursor } from './level-cursor';
 import { LevelPlot } from './level-plot';
+import { ThresholdLegend } from './threshold-legend';
 
 type LevelChartProps = LevelChartData &
   ChartFrameProps & {
@@ -19,22 +23,30 @@ export function LevelChart({
   ...data
 }: LevelChartProps) {
   return (
-    <ChartFrame summary={summary} height={height}>
-      {(size) => {
-        const geometry = layoutLevelChart(data, size);
-        return (
-          <>
-            <LevelPlot geometry={geometry} size={size} formatTime={formatTime} />
-            {formatReadout && (
-              <LevelCursor
-                points={data.series[0] ?? []}
-                geometry={geometry}
-                formatReadout={formatReadout}
-              />
-            )}
-          </>
-        );
-      }}
-    </ChartFrame>
+    <View style={[styles.chart, height === 'fill' && styles.fill]}>
+      {data.thresholds.length > 0 && <ThresholdLegend thresholds={data.thresholds} />}
+      <ChartFrame summary={summary} height={height}>
+        {(size) => {
+          const geometry = layoutLevelChart(data, size);
+          return (
+            <>
+              <LevelPlot geometry={geometry} size={size} formatTime={formatTime} />
+              {formatReadout && (
+                <LevelCursor
+                  points={data.series[0] ?? []}
+                  geometry={geometry}
+                  formatReadout={formatReadout}
+                />
+              )}
+            </>
+          );
+        }}
+      </ChartFrame>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  chart: { gap: spacing.xs / 2 },
+  fill: { flexGrow: 1 },
+});

@@ -7,6 +7,7 @@ import { ChartLabel } from './chart-label';
 import { CHART_LINE_HEIGHT } from './level-axis';
 import { MARK_RADIUS, type LevelChartGeometry } from './level-chart-geometry';
 import { LevelGrid } from './level-grid';
+import { THRESHOLD_DASH_ARRAYS } from './threshold-layout';
 
 type LevelPlotProps = {
   geometry: LevelChartGeometry;
@@ -30,8 +31,7 @@ export function LevelPlot({ geometry, size, formatTime }: LevelPlotProps) {
           stroke={colors.text}
         />
       )}
-      {/* Reversed, so that the limit is drawn over an action level that equals it. */}
-      {[...thresholds].reverse().map(({ label, y, tone }) => (
+      {thresholds.map(({ label, y, tone }) => (
         <Line
           key={label}
           x1={plot.left}
@@ -39,14 +39,11 @@ export function LevelPlot({ geometry, size, formatTime }: LevelPlotProps) {
           y1={y}
           y2={y}
           stroke={tones[tone].foreground}
-          strokeDasharray="4 4"
+          strokeDasharray={THRESHOLD_DASH_ARRAYS[tone]}
         />
       ))}
       <Traces geometry={geometry} />
       <Markers geometry={geometry} />
-      {thresholds.map(({ label, labelX, labelY, tone }) => (
-        <ChartLabel key={label} x={labelX} y={labelY} text={label} color={tone} isStrong hasHalo />
-      ))}
       {timeTicks.map(({ t, x, anchor }, index) => (
         <ChartLabel
           key={index}

@@ -1,7 +1,7 @@
 import { getStatusTone } from '@/features/common/status-tone';
 import { renderBandChart, renderBarSymbol } from '@/features/report/band-chart-svg';
 import { html, type Html } from '@/features/report/html';
-import { renderLevelChart } from '@/features/report/level-chart-svg';
+import { listThresholdLegendEntries, renderLevelChart } from '@/features/report/level-chart-svg';
 import { getContentWidthPx } from '@/features/report/paper';
 import { renderDocument, type ReportContext } from '@/features/report/report-document';
 import {
@@ -51,12 +51,13 @@ function renderTimelines(text: ComparisonText, { formatter, paper }: ReportConte
   const size = { width: getContentWidthPx(paper), height: CHART_HEIGHT_PX };
   return renderSection(formatter.t('compare:timelines'), [
     renderLevelChart(text.chart, size, formatter.formatStopwatch),
-    renderLegend(
-      text.sessions.map(({ title }, index) => ({
+    renderLegend([
+      ...text.sessions.map(({ title }, index) => ({
         symbol: renderSeriesSymbol(index),
         label: title,
       })),
-    ),
+      ...listThresholdLegendEntries(text.chart.thresholds),
+    ]),
     renderNote(formatter.t('compare:timelineNote')),
   ]);
 }

@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { type LiveStore, RECENT_SAMPLE_COUNT } from '@/application/recording/measurement';
 import { LevelChart } from '@/design-system/charts/level-chart';
 import { getStandard, type StandardId } from '@/domain/exposure/standard';
@@ -10,6 +12,7 @@ type RollingChartProps = { liveStore: LiveStore; standardId: StandardId };
 /** The last 60 measured seconds, on a time axis whose zero is now. */
 export function RollingChart({ liveStore, standardId }: RollingChartProps) {
   const { t, formatDb } = useFormatter();
+  const thresholds = useMemo(() => listThresholds(getStandard(standardId), t), [standardId, t]);
   const samples = useFocusedStore(liveStore, 'recentSamples');
   const levelsDb = samples.map((sample) => sample.laeq1s);
   const points = levelsDb.map((maxDb, index) => {
@@ -29,7 +32,7 @@ export function RollingChart({ liveStore, standardId }: RollingChartProps) {
       height="fill"
       summary={summary}
       series={[points]}
-      thresholds={listThresholds(getStandard(standardId), t)}
+      thresholds={thresholds}
       timeSpan={{ startT: -RECENT_SAMPLE_COUNT, endT: 0 }}
       timeTickCount={3}
       formatTime={(timeSec) =>

@@ -5,6 +5,7 @@ import {
   type LevelChartGeometry,
   MARK_RADIUS,
 } from '@/design-system/charts/level-chart-geometry';
+import { type Threshold, THRESHOLD_DASH_ARRAYS } from '@/design-system/charts/threshold-layout';
 import { printColors, printTones } from '@/design-system/tokens';
 
 import { html, type Html, type HtmlContent } from './html';
@@ -15,15 +16,22 @@ import {
   renderPath,
   renderSeriesLine,
   renderSvg,
+  SYMBOL_SIZE,
 } from './svg-parts';
 
-const THRESHOLD_LABEL_SPACING_PX = 150;
+function renderThresholdLine(pathData: string, tone: Threshold['tone']): Html {
+  return renderPath(pathData, printTones[tone].foreground, {
+    width: 1.2,
+    dashArray: THRESHOLD_DASH_ARRAYS[tone],
+  });
+}
 
-/** The patterns tell the lines apart in greyscale. */
-const THRESHOLD_STROKES = {
-  action: { width: 1, dashArray: '4 3' },
-  overLimit: { width: 1.4, dashArray: 'none' },
-};
+export function listThresholdLegendEntries(thresholds: readonly Threshold[]) {
+  return thresholds.map(({ label, tone }) => ({
+    label,
+    symbol: renderThresholdLine(`M0 ${SYMBOL_SIZE.height / 2}H${SYMBOL_SIZE.width}`, tone),
+  }));
+}
 
 export function renderMarkBadge(label: string, centre: { x: number; y: number }): Html {
   return html`<circle
@@ -54,25 +62,6 @@ function renderMarkers({ plot, marks, pauseXs }: LevelChartGeometry): HtmlConten
   ];
 }
 
-/**
- * A page is wide and its chart can be low, so action levels are labelled side by side, each on its
- * own line. Stacked as on a screen, a label could land on another level's line.
- */
-function renderThresholdLabels({ thresholds }: LevelChartGeometry): HtmlContent {
-  return [...thresholds].reverse().map(({ label, labelX, labelY, y, tone }, index) => {
-    const position =
-      tone === 'action'
-        ? { x: labelX + index * THRESHOLD_LABEL_SPACING_PX, y }
-        : { x: labelX, y: labelY };
-    return renderLabel(label, {
-      ...position,
-      color: printTones[tone].foreground,
-      isStrong: true,
-      hasHalo: true,
-    });
-  });
-}
-
 /** The level chart of the screens, in print colours. `formatTime` labels a measured second. */
 export function renderLevelChart(
   data: LevelChartData,
@@ -88,15 +77,8 @@ export function renderLevelChart(
       html`<path d="${traces[0]?.areaPath}" fill="${printTones.primary.tint}" />`,
     renderLevelGrid(plot, geometry.levelTicks),
     traces.map(({ linePath }, seriesIndex) => renderSeriesLine(linePath, seriesIndex)),
-    thresholds.map(({ y, tone }) =>
-      renderPath(
-        `M${plot.left} ${y}H${plot.right}`,
-        printTones[tone].foreground,
-        THRESHOLD_STROKES[tone],
-      ),
-    ),
+    thresholds.map(({ y, tone }) => renderThresholdLine(`M${plot.left} ${y}H${plot.right}`, tone)),
     renderMarkers(geometry),
-    renderThresholdLabels(geometry),
     geometry.timeTicks.map(({ t, x, anchor }) => [
       renderPath(`M${x} ${plot.bottom}v4`, printColors.textSecondary),
       renderLabel(formatTime(t), { x, y: timeLabelY, anchor }),

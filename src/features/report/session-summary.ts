@@ -9,7 +9,12 @@ import { createTimelineChart } from '@/features/detail/timeline-chart';
 
 import type { Html, HtmlContent } from './html';
 import { renderLevelDistributionSection } from './level-distribution-section';
-import { renderLevelChart, renderMarkBadge, renderPauseSymbol } from './level-chart-svg';
+import {
+  listThresholdLegendEntries,
+  renderLevelChart,
+  renderMarkBadge,
+  renderPauseSymbol,
+} from './level-chart-svg';
 import type { SessionReport } from './load-session-report';
 import { getContentHeightPx, getContentWidthPx } from './paper';
 import type { ReportContext } from './report-document';
@@ -92,6 +97,7 @@ function renderTimeline(
     renderLevelChart(chart, { width: getContentWidthPx(paper), height }, chart.formatTime),
     renderLegend([
       { symbol: renderSeriesSymbol(0), label: traceLabel },
+      ...listThresholdLegendEntries(chart.thresholds),
       ...(report.marks.length > 0 ? [markEntry] : []),
       ...(report.pauses.length > 0 ? [pauseEntry] : []),
     ]),

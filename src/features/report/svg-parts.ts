@@ -14,7 +14,6 @@ type LabelOptions = {
   anchor?: 'start' | 'middle' | 'end';
   color?: string;
   isStrong?: boolean;
-  hasHalo?: boolean;
 };
 
 const LABEL_FONT_SIZE = CHART_FONT_SIZE - 2;
@@ -26,21 +25,16 @@ export function renderSvg({ width, height }: ChartSize, content: HtmlContent): H
 }
 
 export function renderLabel(text: string | number, options: LabelOptions): Html {
-  const { x, y, anchor = 'start', color = printColors.textSecondary, isStrong, hasHalo } = options;
-  const renderText = (haloWidth: number) =>
-    html`<text
-      x="${x}"
-      y="${y}"
-      dy="0.35em"
-      text-anchor="${anchor}"
-      fill="${color}"
-      font-weight="${isStrong ? 700 : 400}"
-      stroke="${printColors.background}"
-      stroke-linejoin="round"
-      stroke-width="${haloWidth}"
-      >${text}</text
-    >`;
-  return html`${hasHalo && renderText(5)}${renderText(0)}`;
+  const { x, y, anchor = 'start', color = printColors.textSecondary, isStrong } = options;
+  return html`<text
+    x="${x}"
+    y="${y}"
+    dy="0.35em"
+    text-anchor="${anchor}"
+    fill="${color}"
+    font-weight="${isStrong ? 700 : 400}"
+    >${text}</text
+  >`;
 }
 
 export function renderPath(
