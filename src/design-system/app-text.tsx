@@ -1,5 +1,7 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
+import { bindUnits } from './bind-units';
 import { colors, tones, type TextVariant, type Tone } from './tokens';
 import { useTextStyle } from './use-text-style';
 
@@ -41,12 +43,17 @@ type AppTextProps = TextProps & {
   isTabular?: boolean;
 };
 
+function bindTextUnits(child: ReactNode): ReactNode {
+  return typeof child === 'string' ? bindUnits(child) : child;
+}
+
 export function AppText({
   variant = 'body',
   color = 'default',
   align,
   isTabular = variant === 'metric',
   style,
+  children,
   ...textProps
 }: AppTextProps) {
   const textStyle = useTextStyle(variant);
@@ -62,7 +69,9 @@ export function AppText({
         isTabular && styles.tabular,
         style,
       ]}
-    />
+    >
+      {Array.isArray(children) ? children.map(bindTextUnits) : bindTextUnits(children)}
+    </Text>
   );
 }
 
