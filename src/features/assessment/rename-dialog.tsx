@@ -3,6 +3,7 @@ import { TextField } from '@/design-system/text-field';
 import type { Assessment } from '@/domain/assessment/assessment';
 import { nameFormSchema } from '@/domain/assessment/assessment-forms';
 import { useApplication } from '@/features/common/application-context';
+import { useConfirmDiscard } from '@/features/common/use-confirm-discard';
 import { useForm } from '@/features/common/use-form';
 import { useFormatter } from '@/features/common/use-formatter';
 import { useSave } from '@/features/common/use-save';
@@ -15,6 +16,7 @@ export function RenameDialog({ assessment, onClose }: RenameDialogProps) {
   const { t } = useFormatter();
   const save = useSave();
   const form = useForm(nameFormSchema, { name: assessment.name });
+  const confirmDiscard = useConfirmDiscard(form.hasChanges);
 
   async function saveName(): Promise<void> {
     const values = form.submit();
@@ -27,7 +29,7 @@ export function RenameDialog({ assessment, onClose }: RenameDialogProps) {
       title={t('assessment:rename')}
       confirmLabel={t('save')}
       onConfirm={saveName}
-      onCancel={onClose}
+      onCancel={() => void confirmDiscard(onClose)}
     >
       <TextField label={t('assessment:nameLabel')} autoFocus {...form.getFieldProps('name')} />
     </Dialog>

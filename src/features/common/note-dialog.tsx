@@ -4,6 +4,7 @@ import { Dialog, type DialogOptions } from '@/design-system/dialog';
 import { TextField } from '@/design-system/text-field';
 import { optionalTextFieldSchema } from '@/domain/input/field-schemas';
 
+import { useConfirmDiscard } from './use-confirm-discard';
 import { useForm } from './use-form';
 import { useFormatter } from './use-formatter';
 import { useSave } from './use-save';
@@ -21,6 +22,7 @@ type NoteDialogProps = DialogOptions & {
 export function NoteDialog({ initialNote, onSave, onClose, ...dialogOptions }: NoteDialogProps) {
   const { t } = useFormatter();
   const form = useForm(noteFormSchema, { note: initialNote ?? '' });
+  const confirmDiscard = useConfirmDiscard(form.hasChanges);
   const save = useSave();
 
   async function saveNote(): Promise<void> {
@@ -29,7 +31,12 @@ export function NoteDialog({ initialNote, onSave, onClose, ...dialogOptions }: N
   }
 
   return (
-    <Dialog isVisible {...dialogOptions} onCancel={onClose} onConfirm={saveNote}>
+    <Dialog
+      isVisible
+      {...dialogOptions}
+      onCancel={() => void confirmDiscard(onClose)}
+      onConfirm={saveNote}
+    >
       <TextField
         label={t('meter:mark.note')}
         placeholder={t('meter:mark.placeholder')}

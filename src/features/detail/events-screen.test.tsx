@@ -57,3 +57,15 @@ it.each([
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   expect(screen.queryByText('Door opened')).toBeNull();
 });
+
+it('asks before it discards a typed note', async () => {
+  await renderEvents(1);
+  await press('Edit note, Door opened');
+  await fill(/^Note/, 'Guard removed');
+
+  await press('Cancel');
+  expect(screen.getByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
+  await press('Cancel');
+
+  expect(screen.getByLabelText(/^Note/)).toHaveDisplayValue('Guard removed');
+});

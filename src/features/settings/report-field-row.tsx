@@ -7,6 +7,7 @@ import { MenuRow } from '@/design-system/menu-row';
 import { TextField } from '@/design-system/text-field';
 import { optionalTextFieldSchema } from '@/domain/input/field-schemas';
 import { useSettings } from '@/features/common/application-context';
+import { useConfirmDiscard } from '@/features/common/use-confirm-discard';
 import { useForm } from '@/features/common/use-form';
 import { useFormatter } from '@/features/common/use-formatter';
 
@@ -38,6 +39,7 @@ export function ReportFieldRow({ name, icon }: { name: ReportFieldName; icon: Ic
 function ReportFieldDialog({ name, onClose }: { name: ReportFieldName; onClose: () => void }) {
   const { t } = useFormatter();
   const form = useForm(reportFieldSchema, { text: useSettings()[name] ?? '' });
+  const confirmDiscard = useConfirmDiscard(form.hasChanges);
   const updateSettings = useUpdateSettings();
 
   async function saveField(): Promise<void> {
@@ -51,7 +53,7 @@ function ReportFieldDialog({ name, onClose }: { name: ReportFieldName; onClose: 
       title={t(`exposure:field.${name}`)}
       confirmLabel={t('save')}
       onConfirm={saveField}
-      onCancel={onClose}
+      onCancel={() => void confirmDiscard(onClose)}
     >
       <TextField
         {...form.getFieldProps('text')}
