@@ -1,4 +1,5 @@
 import { Banner } from '@/design-system/banner';
+import { DeferredResize } from '@/design-system/deferred-resize';
 import { Gutter } from '@/design-system/gutter';
 import { Metric } from '@/design-system/metric';
 import { Section } from '@/design-system/section';
@@ -26,24 +27,26 @@ export function DailyResult({ assessment, exposure }: DailyResultProps) {
 
   return (
     <>
-      <Gutter>
-        <VerdictHero
-          verdict={describeDailyVerdict(exposure, formatter)}
-          standard={exposure.standard}
-        >
-          {listDailyFigures(exposure, formatter).map((figure) => (
-            <Metric key={figure.label} {...figure} />
-          ))}
-        </VerdictHero>
-        {priority && (
-          <Banner
-            tone={priority.tone}
-            icon="target"
-            title={priority.title}
-            message={priority.sentences.join('\n')}
-          />
-        )}
-      </Gutter>
+      <DeferredResize restartKey={exposure.durationSec}>
+        <Gutter>
+          <VerdictHero
+            verdict={describeDailyVerdict(exposure, formatter)}
+            standard={exposure.standard}
+          >
+            {listDailyFigures(exposure, formatter).map((figure) => (
+              <Metric key={figure.label} {...figure} />
+            ))}
+          </VerdictHero>
+          {priority && (
+            <Banner
+              tone={priority.tone}
+              icon="target"
+              title={priority.title}
+              message={priority.sentences.join('\n')}
+            />
+          )}
+        </Gutter>
+      </DeferredResize>
       <Section
         title={t('assessment:tasks.title')}
         variant="heading"
