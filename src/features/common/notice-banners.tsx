@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useStore } from 'zustand';
 
 import type { Notice } from '@/application/notices';
@@ -9,6 +9,8 @@ import { useFormatter } from './use-formatter';
 
 function NoticeBanner({ notice, onDismiss }: { notice: Notice; onDismiss: () => void }) {
   const { t } = useFormatter();
+  // Home and Meter both show the notices and stay mounted.
+  const isFocused = useIsFocused();
   const session = notice.type === 'discarded' ? undefined : notice.session;
 
   function openSession(sessionId: string): void {
@@ -23,7 +25,7 @@ function NoticeBanner({ notice, onDismiss }: { notice: Notice; onDismiss: () => 
       message={t(`home:notice.${notice.type}.message`, { name: session?.name })}
       action={session && { label: t('home:notice.open'), onPress: () => openSession(session.id) }}
       onDismiss={onDismiss}
-      shouldAnnounce
+      shouldAnnounce={isFocused}
     />
   );
 }

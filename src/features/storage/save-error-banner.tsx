@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { use } from 'react';
 import { useStore } from 'zustand';
 
@@ -15,6 +16,8 @@ export function SaveErrorBanner() {
   const showRecoveryOptions = use(ShowRecoveryOptionsContext);
   const failure = useStore(writer.store, (state) => state.failure);
   const isRecording = useStore(recorder.store, (state) => state.session?.status === 'recording');
+  // Several mounted screens show this banner.
+  const isFocused = useIsFocused();
   if (failure === null) return null;
 
   async function retryWrites(): Promise<void> {
@@ -33,7 +36,7 @@ export function SaveErrorBanner() {
       message={t(isRecording ? 'storage:unsaved.recording' : 'storage:unsaved.stopped')}
       // A running recording retries with every sample.
       action={isRecording ? undefined : action}
-      shouldAnnounce
+      shouldAnnounce={isFocused}
     />
   );
 }
