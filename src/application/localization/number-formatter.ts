@@ -40,8 +40,9 @@ export function createNumberFormatter(language: Language, t: Translate) {
     return (roundDb(differenceDb) > 0 ? '+' : '') + formatDb(differenceDb);
   }
 
-  /** A percentage without its sign, for layouts that set the unit apart: 0, 0.42, 1.6, 143. */
+  /** A percentage without its sign, for layouts that set the unit apart: 0, <0.01, 0.42, 143. */
   function formatPctValue(valuePct: number): string {
+    if (valuePct > 0 && valuePct < 0.005) return `<${formatFixed(0.01, 2)}`;
     if (valuePct === 0 || valuePct >= 9.95) return formatFixed(valuePct, 0);
     return formatFixed(valuePct, valuePct >= 0.995 ? 1 : 2);
   }
