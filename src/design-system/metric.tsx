@@ -12,13 +12,25 @@ type MetricProps = {
   tone?: Tone;
   /** Label and value on one line, for list rows. */
   isInline?: boolean;
+  /** For a label that qualifies the value rather than names it. */
+  isValueFirst?: boolean;
   /** Opens an explanation; adds an info icon to the label. */
   onPress?: PressHandler;
 };
 
-export function Metric({ label, value, unit, tone, isInline = false, onPress }: MetricProps) {
-  const accessibilityLabel = [label, value, unit].filter(Boolean).join(' ');
-  const style = isInline ? styles.inline : styles.block;
+export function Metric({
+  label,
+  value,
+  unit,
+  tone,
+  isInline = false,
+  isValueFirst = false,
+  onPress,
+}: MetricProps) {
+  const accessibilityLabel = (isValueFirst ? [value, unit, label] : [label, value, unit])
+    .filter(Boolean)
+    .join(' ');
+  const style = [isInline ? styles.inline : styles.block, isValueFirst && styles.reversed];
   const content = (
     <>
       <View style={styles.labelLine}>
@@ -53,6 +65,7 @@ export function Metric({ label, value, unit, tone, isInline = false, onPress }: 
 const styles = StyleSheet.create({
   // A common minimum width keeps neighbours still when a live value gains a digit.
   block: { minWidth: sizes.touchTarget + spacing.lg },
+  reversed: { flexDirection: 'column-reverse' },
   inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
   labelLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
   label: { flexShrink: 1 },

@@ -33,10 +33,15 @@ export function describeLeqChange(before: Session, after: Session, formatter: Fo
       return { ...figure, label: `${getSessionLetter(index)} · ${figure.label}` };
     });
   const { label: standard, exchangeDb } = getStandard(before.standardId);
+  // Two quiet rooms would both read "Over 24 h", which says nothing about the change.
+  const allowedTimes = listFigures('allowedTime');
+  const shouldShowAllowedTime =
+    hasComparableAllowedTime &&
+    allowedTimes.some(({ value }) => value !== formatter.formatAllowedTime(Infinity));
   const messages = [
     !isSound && t('compare:change.unsound'),
     isSound && !isClear && t('compare:change.unclear', { minChangeDb: MIN_CLEAR_CHANGE_DB }),
-    hasComparableAllowedTime && t('compare:change.exchangeRate', { standard, exchangeDb }),
+    shouldShowAllowedTime && t('compare:change.exchangeRate', { standard, exchangeDb }),
   ];
   // The verdict tones are not used: a quieter session can still be over the limit.
   const tone: Tone = isSound && isClear ? 'primary' : 'neutral';
@@ -46,10 +51,7 @@ export function describeLeqChange(before: Session, after: Session, formatter: Fo
     caption: t('compare:change.caption'),
     title: formatChange(changeDb, formatter),
     messages: messages.filter((message) => message !== false),
-    figures: [
-      ...listFigures('leq'),
-      ...(hasComparableAllowedTime ? listFigures('allowedTime') : []),
-    ],
+    figures: [...listFigures('leq'), ...(shouldShowAllowedTime ? allowedTimes : [])],
   };
 }
 

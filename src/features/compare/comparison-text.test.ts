@@ -57,6 +57,14 @@ describe('a pair', () => {
     expect(leqChange?.figures.slice(2).map(({ value }) => value)).toEqual(times);
   });
 
+  it('leaves out the allowed times when both are over 24 h', async () => {
+    const { leqChange } = await compareScripts([
+      { levels: createLevels(35) },
+      { levels: createLevels(44) },
+    ]);
+    expect(leqChange?.figures.map(({ label }) => label)).toEqual(['A · Leq', 'B · Leq']);
+  });
+
   it('calls a change under 3 dB no clear difference', async () => {
     const { leqChange } = await compareScripts([{}, { levels: createLevels(72.9) }]);
     expect(leqChange).toMatchObject({ title: '2.9 dB louder', tone: 'neutral' });
@@ -95,7 +103,10 @@ describe('soundness', () => {
     ['shift lengths differ', { shiftHours: 12 }, true],
     ['threshold settings differ', { doseThreshold: 'actionLevel' }, true],
   ])('warns "%s" on screen and in the PDF', async (warning, script, hasAllowedTime) => {
-    const { caveats, leqChange, html } = await compareScripts([{}, script]);
+    const { caveats, leqChange, html } = await compareScripts([
+      { levels: createLevels(90) },
+      script,
+    ]);
     expect(caveats).toEqual([expect.stringContaining(warning)]);
     expect(html).toContain(warning);
     expect(leqChange?.figures.some(({ label }) => label.includes('Allowed'))).toBe(hasAllowedTime);

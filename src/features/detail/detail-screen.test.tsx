@@ -47,7 +47,7 @@ describe('result', () => {
 
     expect(screen.getByRole('heading', { name: 'No action' })).toBeOnTheScreen();
     expect(screen.getAllByText('Exceeds target by 4 dB at 125 Hz')).not.toHaveLength(0);
-    expect(screen.getByLabelText('Governed by 125 Hz NC 40')).toBeOnTheScreen();
+    expect(screen.getByLabelText('NC 40 Governed by 125 Hz')).toBeOnTheScreen();
   });
 
   it('says that a session was recovered', async () => {

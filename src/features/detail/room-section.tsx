@@ -32,7 +32,7 @@ export function RoomSection({ bandLevelsDb, roomTarget }: RoomSectionProps) {
           )}
           <MetricGrid columnCount={ratings.length}>
             {ratings.map(({ value, governingBand }) => (
-              <Metric key={value} label={governingBand} value={value} />
+              <Metric key={value} value={value} label={governingBand} isValueFirst />
             ))}
           </MetricGrid>
           <BandChart

@@ -68,7 +68,8 @@ export function ExposureBand({ session }: { session: OpenSession }) {
 }
 
 const styles = StyleSheet.create({
-  band: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  // The action bar below draws the bottom hairline.
+  band: { borderBottomWidth: 0, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   figures: { flex: 1, gap: spacing.xs },
   // Fixed columns: a MetricGrid would rewrap, and resize the chart, as the values change width.
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Formatter } from '@/application/localization/formatter';
 import { AppText } from '@/design-system/app-text';
@@ -58,22 +58,24 @@ export function RatingBand({ target }: LiveBandsProps) {
 
   return (
     <Band style={styles.band}>
-      <AppText variant="captionStrong" color={room?.target?.tone ?? 'secondary'}>
-        {room?.target
-          ? t('meter:runningResult', { result: room.target.result })
-          : t('meter:runningRating')}
-      </AppText>
+      <View style={styles.heading}>
+        <AppText variant="captionStrong" color={room?.target?.tone ?? 'secondary'}>
+          {room?.target
+            ? t('meter:runningResult', { result: room.target.result })
+            : t('meter:runningRating')}
+        </AppText>
+        <AppText variant="caption" color="tertiary">
+          {t('bands:lessCertain')}
+        </AppText>
+      </View>
       <MetricGrid>
         {room ? (
           room.ratings.map(({ governingBand, value }) => (
-            <Metric key={value} label={governingBand} value={value} />
+            <Metric key={value} label={governingBand} value={value} isValueFirst />
           ))
         ) : (
           <Metric label={t('meter:levelStatus.starting')} value={NO_VALUE} />
         )}
-        <AppText variant="caption" color="tertiary" align="right" style={styles.footnote}>
-          {t('bands:lessCertain')}
-        </AppText>
       </MetricGrid>
     </Band>
   );
@@ -81,6 +83,11 @@ export function RatingBand({ target }: LiveBandsProps) {
 
 const styles = StyleSheet.create({
   // As high as the exposure band, so that the chart switch stays under the finger.
-  band: { minHeight: 102, justifyContent: 'center', gap: spacing.xs },
-  footnote: { marginTop: 'auto' },
+  band: { minHeight: 101, borderBottomWidth: 0, justifyContent: 'center', gap: spacing.xs },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
 });

@@ -32,7 +32,7 @@ export function RecordingView({ session, pauseReason, onMark }: RecordingViewPro
   const { liveStore } = useApplication().recorder;
   const { t, formatNumber } = useFormatter();
   const { citation } = getStandard(session.standardId);
-  const [chart, setChart] = useState<'level' | 'bands'>('level');
+  const [chart, setChart] = useState<'level' | 'bands'>(session.roomTarget ? 'bands' : 'level');
 
   return (
     <Screen

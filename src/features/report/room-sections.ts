@@ -1,3 +1,4 @@
+import { bindUnits } from '@/design-system/bind-units';
 import { listChartBands } from '@/features/common/charts/chart-bands';
 import { describeRoom } from '@/features/common/text/room-text';
 
@@ -31,10 +32,14 @@ export function renderRoomRatingSection(
     formatter,
   );
   const figures = [
-    ...ratings.map(({ value, governingBand }) => ({ label: governingBand, value })),
     ...(target
-      ? [{ label: target.label, value: renderTonedText(target.result, target.tone) }]
+      ? [{ label: target.label, value: renderTonedText(bindUnits(target.result), target.tone) }]
       : []),
+    ...ratings.map(({ scale, value, governingBand }) => ({
+      label: scale,
+      value,
+      unit: governingBand,
+    })),
   ];
   return renderSection(formatter.t('detail:room.title'), renderFigures(figures, figures.length));
 }
