@@ -58,3 +58,8 @@ it('shows an exceeded room target without changing the hearing status', async ()
     tone: 'action',
   });
 });
+
+it('adds the machine to the caption and omits a site that the name holds', async () => {
+  const row = await describeScript({ name: 'HVAC – Plant B', site: 'Plant B', machine: 'Fan 3' });
+  expect(row.caption).toMatch(/OSHA · Fan 3$/);
+});

@@ -33,7 +33,10 @@ export function describeSessionRow(session: Session, formatter: Formatter) {
     formatter.formatTime(Date.parse(session.startedAt), session.utcOffsetMin),
     formatter.formatShortDuration(session.durationSec),
     getStandard(session.standardId).label,
-    session.site,
+    // An auto-name already holds one of these.
+    ...[session.site, session.room, session.machine].filter(
+      (place) => place && !session.name.includes(place),
+    ),
     isTooShortForTwa(session.durationSec) ? t('exposure:tooShort') : null,
   ]);
   const figures = ROW_FIGURE_IDS.map((id) => getFigure(id, session, formatter));
