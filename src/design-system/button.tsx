@@ -29,6 +29,8 @@ const LABEL_COLORS: Record<ButtonVariant, ForegroundColor> = {
   text: 'primary',
 };
 
+/** Keeps a pinned bar of buttons from covering the content of a small screen. */
+const MAX_FONT_SCALE = 1.5;
 /** A third of a 320 dp row holds one word only up to this scale. */
 const MAX_COMPACT_FONT_SCALE = 1.2;
 
@@ -46,6 +48,7 @@ export function Button({
 }: ButtonProps) {
   const color = isDisabled ? 'disabled' : LABEL_COLORS[variant];
   const isText = variant === 'text';
+  const textVariant = iconPosition === 'top' ? 'captionStrong' : 'label';
 
   return (
     <AppPressable
@@ -68,10 +71,10 @@ export function Button({
         icon && <Icon name={icon} color={color} size={20} />
       )}
       <AppText
-        variant={isText ? 'label' : 'bodyStrong'}
+        variant={isText ? textVariant : 'bodyStrong'}
         color={color}
         align="center"
-        maxFontSizeMultiplier={iconPosition === 'top' ? MAX_COMPACT_FONT_SCALE : undefined}
+        maxFontSizeMultiplier={iconPosition === 'top' ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

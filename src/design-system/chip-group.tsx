@@ -46,6 +46,7 @@ export function ChipGroup<Value extends string | number>({
                 variant="captionStrong"
                 color={isSelected ? 'primary' : 'secondary'}
                 align="center"
+                isTabular
               >
                 {option.label}
               </AppText>

@@ -19,13 +19,13 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
-  const isStacked = useIsLargeText();
+  const isLargeText = useIsLargeText();
 
   return (
     <View
       role="radiogroup"
       aria-label={accessibilityLabel}
-      style={[styles.control, !isStacked && styles.inline]}
+      style={[styles.control, isLargeText && styles.wrapping]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -52,11 +52,12 @@ export function SegmentedControl<Value extends string | number>({
 
 const styles = StyleSheet.create({
   control: {
+    flexDirection: 'row',
     borderWidth: sizes.hairline,
     borderColor: colors.hairline,
     backgroundColor: colors.surface,
   },
-  inline: { flexDirection: 'row' },
+  wrapping: { flexWrap: 'wrap' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

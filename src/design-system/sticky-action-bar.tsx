@@ -23,10 +23,12 @@ export function StickyActionBar({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
-  surface: {
+  bar: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
     borderTopWidth: sizes.hairline,
     borderColor: colors.hairline,
-    backgroundColor: colors.surface,
   },
+  surface: { backgroundColor: colors.surface },
 });

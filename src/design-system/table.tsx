@@ -9,13 +9,18 @@ export type TableColumn = { title: string; /** Relative width; 1 by default. */ 
 export type TableCell = string | { text: string; tone?: Tone };
 export type TableRow = { key: string; cells: readonly TableCell[]; isHighlighted?: boolean };
 
-type TableProps = { columns: readonly TableColumn[]; rows: readonly TableRow[] };
+type TableProps = {
+  columns: readonly TableColumn[];
+  rows: readonly TableRow[];
+  /** For cells of words rather than numbers, which read from the left in regular type. */
+  isProse?: boolean;
+};
 
 /**
  * A full-bleed table whose first column names the row. With large text, more than two columns
  * become one block per row.
  */
-export function Table({ columns, rows }: TableProps) {
+export function Table({ columns, rows, isProse = false }: TableProps) {
   const isStacked = useIsLargeText() && columns.length > 2;
 
   return (
@@ -27,7 +32,7 @@ export function Table({ columns, rows }: TableProps) {
               key={index}
               variant="caption"
               color="tertiary"
-              align={getAlignment(index)}
+              align={getAlignment(index, isProse)}
               style={{ flex }}
             >
               {title}
@@ -39,7 +44,11 @@ export function Table({ columns, rows }: TableProps) {
         const cells = resolveCells(columns, row);
         return (
           <View key={row.key} style={[styles.row, row.isHighlighted && styles.highlighted]}>
-            {isStacked ? <StackedCells cells={cells} /> : <InlineCells cells={cells} />}
+            {isStacked ? (
+              <StackedCells cells={cells} />
+            ) : (
+              <InlineCells cells={cells} isProse={isProse} />
+            )}
           </View>
         );
       })}
@@ -56,11 +65,12 @@ function resolveCells(columns: readonly TableColumn[], row: TableRow): ResolvedC
   });
 }
 
-function getAlignment(columnIndex: number) {
-  return columnIndex === 0 ? 'left' : 'right';
+function getAlignment(columnIndex: number, isProse: boolean) {
+  return columnIndex === 0 || isProse ? 'left' : 'right';
 }
 
-function InlineCells({ cells }: { cells: ResolvedCell[] }) {
+function InlineCells({ cells, isProse }: { cells: ResolvedCell[]; isProse: boolean }) {
+  const strongVariant = isProse || cells.length > 3 ? 'captionStrong' : 'label';
   const accessibilityLabel = cells.map(({ title, text }) => `${title} ${text}`.trim()).join(', ');
 
   return (
@@ -68,10 +78,10 @@ function InlineCells({ cells }: { cells: ResolvedCell[] }) {
       {cells.map(({ text, tone, flex = 1 }, index) => (
         <AppText
           key={index}
-          variant={cells.length > 3 ? 'captionStrong' : 'label'}
+          variant={isProse && index > 0 ? 'caption' : strongVariant}
           color={tone ?? (index === 0 ? 'secondary' : 'default')}
-          align={getAlignment(index)}
-          isTabular={index > 0}
+          align={getAlignment(index, isProse)}
+          isTabular={index > 0 && !isProse}
           style={{ flex }}
         >
           {text}

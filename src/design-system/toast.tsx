@@ -24,7 +24,7 @@ export function Toast({ message, onTimeout }: { message: string; onTimeout: () =
     <View style={[styles.container, { top: insets.top + spacing.xs }]}>
       <Animated.View entering={fadeIn} style={styles.toast}>
         <Icon name="success" color="ok" />
-        <AppText variant="label" style={styles.message}>
+        <AppText variant="label" maxFontSizeMultiplier={1.5} style={styles.message}>
           {message}
         </AppText>
       </Animated.View>

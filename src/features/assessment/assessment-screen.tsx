@@ -1,18 +1,17 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { BulletList } from '@/design-system/bullet-list';
 import { Button } from '@/design-system/button';
 import { ButtonRow } from '@/design-system/button-row';
 import { Gutter } from '@/design-system/gutter';
 import { Header } from '@/design-system/header';
-import { Note } from '@/design-system/note';
 import { Screen } from '@/design-system/screen';
 import { Section } from '@/design-system/section';
-import { SectionHeader } from '@/design-system/section-header';
 import { StateView } from '@/design-system/state-view';
 import { StickyActionBar } from '@/design-system/sticky-action-bar';
+import { spacing } from '@/design-system/tokens';
 import { useIsLargeText } from '@/design-system/use-is-stacked';
 import type { Assessment } from '@/domain/assessment/assessment';
 import { assessDailyExposure, type DailyExposure } from '@/domain/assessment/daily-exposure';
@@ -111,12 +110,18 @@ function AssessmentView({ assessment }: { assessment: Assessment }) {
 function NextSteps({ exposure }: { exposure: DailyExposure }) {
   const formatter = useFormatter();
   return (
-    <View>
-      <SectionHeader variant="heading" title={formatter.t('exposure:nextSteps.title')} />
-      <Gutter>
+    <Section
+      variant="heading"
+      title={formatter.t('exposure:nextSteps.title')}
+      footnote={formatter.t('exposure:disclaimer.short')}
+    >
+      <Gutter style={styles.steps}>
         <BulletList items={describeDailyVerdict(exposure, formatter).nextSteps} />
-        <Note text={formatter.t('exposure:disclaimer.short')} />
       </Gutter>
-    </View>
+    </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  steps: { paddingVertical: spacing.md },
+});

@@ -33,20 +33,26 @@ export function EventRow({ event, detail, isSelected, onSelect, onEditNote }: Ev
   const formatter = useFormatter();
   const { title, caption, value } = describeEvent(event, detail, formatter);
 
+  const isMark = event.type === 'mark';
+  // A mark's edit button takes the column of the levels.
+  const texts =
+    isMark && value
+      ? { caption: `${caption} · ${value} ${formatter.t('units.dbA')}` }
+      : { caption, value };
+
   return (
     <View style={[styles.row, isSelected && styles.selected]}>
       <View style={styles.summary}>
         <MenuRow
           {...APPEARANCES[event.type]}
           title={title}
-          caption={caption}
-          value={value}
+          {...texts}
           accessory="none"
           isHighlighted={isSelected}
           onPress={() => onSelect(isSelected ? null : event)}
         />
       </View>
-      {event.type === 'mark' && (
+      {isMark && (
         <View style={styles.editButton}>
           <IconButton
             icon="edit"

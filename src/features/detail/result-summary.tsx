@@ -1,6 +1,7 @@
 import { Banner } from '@/design-system/banner';
 import { Gutter } from '@/design-system/gutter';
 import { MetricGrid } from '@/design-system/metric-grid';
+import { useIsStacked } from '@/design-system/use-is-stacked';
 import { getStandard } from '@/domain/exposure/standard';
 import type { Session } from '@/domain/session/session';
 import { FigureMetric } from '@/features/common/figure-metric';
@@ -13,6 +14,7 @@ const LEVEL_FIGURES = ['leq', 'max', 'peak', 'lcPeak'] as const;
 
 export function ResultSummary({ session, verdict }: { session: Session; verdict: VerdictText }) {
   const { t } = useFormatter();
+  const isStacked = useIsStacked();
 
   return (
     <Gutter>
@@ -27,7 +29,7 @@ export function ResultSummary({ session, verdict }: { session: Session; verdict:
       </VerdictHero>
       {session.wasRecovered && <Banner tone="neutral" message={t('detail:quality.recovered')} />}
       {/* After an overload the labels say "at least", and four no longer fit on a line. */}
-      <MetricGrid columnCount={session.overloadSec > 0 ? 2 : undefined}>
+      <MetricGrid columnCount={isStacked || session.overloadSec > 0 ? 2 : undefined}>
         {LEVEL_FIGURES.map((id) => (
           <FigureMetric key={id} id={id} result={session} hasUnit={false} />
         ))}

@@ -5,7 +5,6 @@ import type { SessionFilter } from '@/application/ports/storage';
 import { Band } from '@/design-system/band';
 import { Button } from '@/design-system/button';
 import { spacing } from '@/design-system/tokens';
-import { useIsLargeText } from '@/design-system/use-is-stacked';
 import { useFormatter } from '@/features/common/use-formatter';
 import { useCsvExport } from '@/features/export/use-csv-export';
 
@@ -15,15 +14,10 @@ type HomeToolsProps = { filter: SessionFilter; canCompare: boolean; onCompare: (
 export function HomeTools({ filter, canCompare, onCompare }: HomeToolsProps) {
   const { t } = useFormatter();
   const { exportRegister } = useCsvExport();
-  const isLargeText = useIsLargeText();
-  const buttonProps = {
-    variant: 'text',
-    iconPosition: isLargeText ? 'start' : 'top',
-    style: isLargeText ? undefined : styles.tool,
-  } as const;
+  const buttonProps = { variant: 'text', iconPosition: 'top', style: styles.tool } as const;
 
   return (
-    <Band style={isLargeText ? styles.column : styles.row}>
+    <Band style={styles.row}>
       <Button
         {...buttonProps}
         icon="tasks"
@@ -48,7 +42,18 @@ export function HomeTools({ filter, canCompare, onCompare }: HomeToolsProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.xs },
-  column: { alignItems: 'flex-start', gap: 0, paddingVertical: spacing.xs },
-  tool: { flexGrow: 1, flexShrink: 1, justifyContent: 'flex-start', paddingTop: spacing.xs + 2 },
+  row: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
+  // Equal columns, except that a long word widens its own instead of breaking.
+  tool: {
+    minWidth: '30%',
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'flex-start',
+    paddingTop: spacing.xs + 2,
+  },
 });

@@ -22,6 +22,7 @@ export function ArticleTable({ node }: { node: ASTNode }) {
 
   return (
     <Table
+      isProse
       columns={titles.map((title, columnIndex) => ({
         title,
         flex: getColumnFlex(allRows.map((cells) => cells[columnIndex] ?? '')),

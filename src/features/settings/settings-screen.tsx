@@ -38,7 +38,7 @@ export function SettingsScreen() {
         />
         <DeleteAllDataRow />
       </Section>
-      <Section>
+      <Section title={t('appName')}>
         <MenuRow
           icon="info"
           title={t('settings:about.title')}
