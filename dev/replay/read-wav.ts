@@ -3,6 +3,9 @@ import { WaveFile } from 'wavefile';
 /** WAVE_FORMAT_IEEE_FLOAT as the subformat of a WAVE_FORMAT_EXTENSIBLE file. */
 const FLOAT_SUBFORMAT = 3;
 
+/** Written by a recorder that streams to a pipe and cannot return to the header. */
+const UNKNOWN_CHUNK_SIZE = 0xffff_ffff;
+
 type WavData = { chunkSize: number; samples: Uint8Array };
 type WavFormat = { numChannels: number; sampleRate: number; subformat: number[] };
 
@@ -28,7 +31,7 @@ function decodeSamples(wav: WaveFile, format: WavFormat): Float32Array {
 export function readWav(bytes: Uint8Array): { sampleRateHz: number; samples: Float32Array } {
   const wav = parseWav(bytes);
   const { chunkSize, samples: sampleBytes } = wav.data as WavData;
-  if (sampleBytes.length < chunkSize) {
+  if (chunkSize !== UNKNOWN_CHUNK_SIZE && sampleBytes.length < chunkSize) {
     throw new Error(
       `the WAV file is truncated: expected ${chunkSize} data bytes, found ${sampleBytes.length}`,
     );

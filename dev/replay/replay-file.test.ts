@@ -44,6 +44,12 @@ test('measures the loudest channel of a stereo WAV', async () => {
   expect((await replayContent('tone.wav', createToneWav('16', 2))).leqDb).toBe(84);
 });
 
+test('reads a streamed WAV, whose header has no data size', async () => {
+  const bytes = Buffer.from(createToneWav('16'));
+  bytes.writeUInt32LE(0xffff_ffff, bytes.indexOf('data') + 4);
+  expect((await replayContent('tone.wav', bytes)).leqDb).toBe(84);
+});
+
 test('rejects a truncated WAV', async () => {
   await expect(replayContent('tone.wav', createToneWav('16').slice(0, 150_000))).rejects.toThrow(
     'truncated',
