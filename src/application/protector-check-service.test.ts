@@ -58,8 +58,11 @@ it('saves the check of an unsaved session once storage has space again', async (
   const app = await openTestApplication(createTemporaryDirectory());
   app.sqlDriver.setWritesFailing(true);
   const { id } = await app.recordSession([{ levelDb: 95, durationSec: 12 }]);
-  app.sqlDriver.setWritesFailing(false);
+  await expect(app.protectorChecks.saveCheck({ type: 'session', id }, CHECK)).rejects.toMatchObject(
+    { failure: 'storageFull' },
+  );
 
+  app.sqlDriver.setWritesFailing(false);
   await app.protectorChecks.saveCheck({ type: 'session', id }, CHECK);
   expect(await app.protectorChecks.findCheck({ type: 'session', id })).toEqual(CHECK);
 });

@@ -1,5 +1,8 @@
+import type { ProtectorOwner } from '@/domain/protector/protector-check';
+
 import type { DataVersion } from './data-version';
 import type { ProtectorCheckRepository } from './ports/storage';
+import { StorageError } from './ports/storage-error';
 import type { SessionWriter } from './sessions/session-writer';
 import type { UnsavedSessions } from './sessions/unsaved-sessions';
 
@@ -16,16 +19,22 @@ export function createProtectorCheckService({
   unsavedSessions,
   dataVersion,
 }: ProtectorCheckDependencies): ProtectorCheckRepository {
+  const isUnsaved = ({ id }: ProtectorOwner) => unsavedSessions.store.getState().storages.has(id);
+
   return {
     // The database may reject reads too, which must not prevent the export of an unsaved session.
     findCheck: (owner) =>
       repository.findCheck(owner).catch((error: unknown) => {
-        if (unsavedSessions.store.getState().storages.has(owner.id)) return null;
+        if (isUnsaved(owner)) return null;
         throw error;
       }),
     async saveCheck(owner, check) {
       // The check references its session's row, which may still be queued.
       await writer.flush();
+      const { failure } = writer.store.getState();
+      if (failure !== null && isUnsaved(owner)) {
+        throw new StorageError(failure, `session ${owner.id} is not saved`);
+      }
       await repository.saveCheck(owner, check);
       dataVersion.increment();
     },
