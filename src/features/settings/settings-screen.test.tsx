@@ -57,6 +57,17 @@ describe('choices', () => {
     expect(screen.getByText(/8\. März 2027/)).toBeOnTheScreen();
   });
 
+  it('keeps recording through a change of language', async () => {
+    const app = await renderApp({ url: '/settings' });
+    await app.startSession();
+    await app.feed(84, 2);
+
+    await selectOption(/^Language/, 'Deutsch');
+    await app.feed(84, 2);
+
+    expect(await runAction(app.application.recorder.stop)).toMatchObject({ durationSec: 4 });
+  });
+
   it('reports a failed write and keeps the previous value', async () => {
     const app = await renderApp({ url: '/settings' });
     app.services.sqlDriver.setWritesFailing(true);
