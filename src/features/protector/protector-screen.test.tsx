@@ -24,7 +24,7 @@ it('checks a protector for an inspection, keeps it and prints it', async () => {
   expect(screen.getByLabelText('Under the protector 89.0 dB(A)')).toBeOnTheScreen();
   expect(screen.getByLabelText('By Appendix B 80.0 dB(A)')).toBeOnTheScreen();
   expect(screen.getByLabelText('Lowest sufficient rating NRR 33')).toBeOnTheScreen();
-  expect(screen.getByText(/meets OSHA's minimum of 90/)).toBeOnTheScreen();
+  expect(screen.getByText(/meets OSHA's basic requirement of 90/)).toBeOnTheScreen();
 
   await press('Save');
   expect(screen.getByLabelText(/NRR 25 · Insufficient$/)).toBeOnTheScreen();
