@@ -149,6 +149,10 @@ describe('iOS project', () => {
     assert.equal(readInfoPlist().UIBackgroundModes, undefined);
   });
 
+  it('excludes the database from backups', () => {
+    assert.match(readOutput('ios/Decimark/AppDelegate.swift'), /isExcludedFromBackup = true/);
+  });
+
   it('asks only for the microphone', () => {
     const usageKeys = Object.keys(readInfoPlist()).filter((key) =>
       key.endsWith('UsageDescription'),

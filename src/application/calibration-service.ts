@@ -44,7 +44,7 @@ export async function loadCalibrationService(
     await settings.updateSettings({ deviceReferenceDb, calibratedDeviceModel: deviceModel });
   }
 
-  // An iCloud restore or a device transfer brings the database to a phone with another microphone.
+  // A device-to-device transfer can bring the database to a phone with another microphone.
   const { calibratedDeviceModel } = settings.store.getState();
   if (calibratedDeviceModel !== null && calibratedDeviceModel !== deviceModel) {
     await changeDeviceReference(DEFAULT_DEVICE_REFERENCE_DB);
