@@ -35,7 +35,7 @@ it('rounds the longest duration down', () => {
 it('qualifies the figures and the longest duration after an overload', () => {
   const { labels, sentences } = describeDay('osha', OVERLOADED_TASK);
   expect(labels).toEqual(['TWA, 8 h, at least', 'Daily dose, at least']);
-  expect(sentences?.at(-1)).toMatch(/true time may be less/);
+  expect(sentences?.at(-1)).toMatch(/allowed time may be shorter/);
 });
 
 it('gives no upper bound for the TWA after an overload', () => {
