@@ -192,6 +192,6 @@ test('is unavailable during a recording, which goes on', async () => {
   await navigate(url);
   expect(screen.getByText('An inspection is in progress')).toBeOnTheScreen();
   await app.feed(80, 2);
-  await press('Go to Meter');
+  await press('Open Meter');
   expect(screen.getByText('Recording 0:02')).toBeOnTheScreen();
 });

@@ -31,7 +31,7 @@ export function CalibrationScreen() {
           title={t('calibration:recording.title')}
           message={t('calibration:recording.message')}
           action={{
-            label: t('calibration:recording.action'),
+            label: t('setup:openMeter'),
             onPress: () => router.dismissTo('/meter'),
           }}
         />
