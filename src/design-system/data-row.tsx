@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
   checked: { backgroundColor: colors.surfaceSelected },
   rail: { width: sizes.rail, height: 36, marginTop: spacing.xs },
   content: { flex: 1 },
-  titleLine: { flexDirection: 'row', columnGap: spacing.sm },
+  titleLine: { flexDirection: 'row', rowGap: 2, columnGap: spacing.sm, marginBottom: 2 },
   wrappingTitleLine: { flexWrap: 'wrap' },
   title: { flexGrow: 1, flexShrink: 1, paddingVertical: 1 },
   details: { marginTop: spacing.xs, gap: spacing.xs },

@@ -33,7 +33,7 @@ export function SectionHeader({
           {trailingText}
         </AppText>
       ) : null}
-      {action && <Button variant="text" {...action} />}
+      {action && <Button variant="text" {...action} style={styles.action} />}
     </View>
   );
 }
@@ -49,5 +49,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     backgroundColor: colors.background,
   },
+  action: { justifyContent: 'flex-end' },
   title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
 });

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsStacked } from '../use-is-stacked';
+import { useIsLargeText } from '../use-is-stacked';
 
 export type ChartSize = { width: number; height: number };
 
@@ -19,8 +19,8 @@ export function ChartFrame({
   children,
 }: ChartFrameProps & { children: (size: ChartSize) => ReactNode }) {
   const [size, setSize] = useState<ChartSize | null>(null);
-  // A stacked screen scrolls anyway, so its chart need not shrink to fit.
-  const minHeight = useIsStacked() ? 150 : 100;
+  // With large text the screen scrolls anyway, so its chart need not shrink to fit.
+  const minHeight = useIsLargeText() ? 150 : 100;
 
   return (
     <View

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Gutter } from '@/design-system/gutter';
 import { SectionHeader } from '@/design-system/section-header';
@@ -54,19 +54,19 @@ export function DetailContent({ detail }: { detail: SessionDetail }) {
       contentContainerStyle={styles.content}
     >
       <ResultSummary session={session} verdict={verdict} />
-      {isRoomFirst && roomSection && (
-        <>
-          {roomSection}
-          <SectionHeader variant="heading" title={t('detail:timeline.title')} />
-        </>
-      )}
-      <Gutter
+      {isRoomFirst && roomSection}
+      <View
         onLayout={({ nativeEvent }) => {
           timelineY.current = nativeEvent.layout.y;
         }}
       >
-        <Timeline detail={detail} selectedEvent={selectedEvent} />
-      </Gutter>
+        {isRoomFirst && roomSection && (
+          <SectionHeader variant="heading" title={t('detail:timeline.title')} />
+        )}
+        <Gutter>
+          <Timeline detail={detail} selectedEvent={selectedEvent} />
+        </Gutter>
+      </View>
       <EventPreview detail={detail} selectedEvent={selectedEvent} onSelect={selectEvent} />
       <NextSteps session={session} steps={verdict.nextSteps} />
       {!isRoomFirst && roomSection}
@@ -76,5 +76,5 @@ export function DetailContent({ detail }: { detail: SessionDetail }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xl },
+  content: { gap: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xl },
 });

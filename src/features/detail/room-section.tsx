@@ -46,11 +46,10 @@ export function RoomSection({ bandLevelsDb, roomTarget }: RoomSectionProps) {
           rows={table.rows.map((cells, index) => ({ key: String(index), cells }))}
         />
         <Gutter style={styles.footnotes}>
-          {(['lessCertain', 'methodLimits', 'separateFromVerdict'] as const).map((key) => (
-            <AppText key={key} variant="caption" color="tertiary">
-              {t(`bands:${key}`)}
-            </AppText>
-          ))}
+          <AppText variant="caption" color="tertiary">{`* ${t('bands:methodLimits')}`}</AppText>
+          <AppText variant="caption" color="tertiary">
+            {t('bands:separateFromVerdict')}
+          </AppText>
         </Gutter>
       </View>
     </View>

@@ -3,36 +3,42 @@ import { StyleSheet } from 'react-native';
 
 import type { SessionFilter } from '@/application/ports/storage';
 import { Band } from '@/design-system/band';
-import { Button } from '@/design-system/button';
+import { Button, type ButtonAction } from '@/design-system/button';
 import { spacing } from '@/design-system/tokens';
+import { useIsLargeText } from '@/design-system/use-is-stacked';
 import { useFormatter } from '@/features/common/use-formatter';
 import { useCsvExport } from '@/features/export/use-csv-export';
 
 type HomeToolsProps = { filter: SessionFilter; canCompare: boolean; onCompare: () => void };
 
+/** The columns are equal, except that a long word widens its own instead of breaking. */
+function ToolButton(props: ButtonAction & { isDisabled?: boolean }) {
+  const flexShrink = props.label.includes(' ') ? 1 : 0;
+  return (
+    <Button variant="text" iconPosition="top" style={[styles.tool, { flexShrink }]} {...props} />
+  );
+}
+
 /** The actions that work on several sessions. The export contains those that match `filter`. */
 export function HomeTools({ filter, canCompare, onCompare }: HomeToolsProps) {
   const { t } = useFormatter();
   const { exportRegister } = useCsvExport();
-  const buttonProps = { variant: 'text', iconPosition: 'top', style: styles.tool } as const;
+  const isLargeText = useIsLargeText();
 
   return (
-    <Band style={styles.row}>
-      <Button
-        {...buttonProps}
+    <Band style={[styles.row, isLargeText && styles.wrapping]}>
+      <ToolButton
         icon="tasks"
         label={t('home:dailyExposure')}
         onPress={() => router.push('/assessments')}
       />
-      <Button
-        {...buttonProps}
+      <ToolButton
         icon="compare"
         label={t('home:compare')}
         isDisabled={!canCompare}
         onPress={onCompare}
       />
-      <Button
-        {...buttonProps}
+      <ToolButton
         icon="csv"
         label={t('home:exportRegister')}
         onPress={() => exportRegister(filter)}
@@ -44,15 +50,14 @@ export function HomeTools({ filter, canCompare, onCompare }: HomeToolsProps) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    justifyContent: 'space-around',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.xs,
   },
-  // Equal columns, except that a long word widens its own instead of breaking.
+  wrapping: { flexWrap: 'wrap' },
   tool: {
     minWidth: '30%',
-    flexGrow: 1,
-    flexShrink: 1,
     justifyContent: 'flex-start',
     paddingTop: spacing.xs + 2,
   },

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/design-system/button';
 import { StickyActionBar } from '@/design-system/sticky-action-bar';
 import { sizes, spacing } from '@/design-system/tokens';
-import { useIsStacked } from '@/design-system/use-is-stacked';
+import { useIsLargeText, useIsStacked } from '@/design-system/use-is-stacked';
 import { IconButton } from '@/design-system/icon-button';
 import type { Session } from '@/domain/session/session';
 import { useFormatter } from '@/features/common/use-formatter';
@@ -13,6 +13,7 @@ import { useFormatter } from '@/features/common/use-formatter';
 export function StartBar({ latestSession }: { latestSession: Session }) {
   const { t } = useFormatter();
   const isStacked = useIsStacked();
+  const isLargeText = useIsLargeText();
   const repeatProps = {
     icon: 'reset',
     accessibilityLabel: `${t('home:repeatLast')}, ${latestSession.name}`,
@@ -33,7 +34,7 @@ export function StartBar({ latestSession }: { latestSession: Session }) {
           />
         )}
         <Button
-          icon="add"
+          icon={isLargeText ? undefined : 'add'}
           label={t('setup:title')}
           style={styles.start}
           onPress={() => router.push('/new-session')}

@@ -32,14 +32,10 @@ export function renderRoomRatingSection(
     formatter,
   );
   const figures = [
+    ...ratings.map(({ value, governingBand }) => ({ label: '', value, unit: governingBand })),
     ...(target
       ? [{ label: target.label, value: renderTonedText(bindUnits(target.result), target.tone) }]
       : []),
-    ...ratings.map(({ scale, value, governingBand }) => ({
-      label: scale,
-      value,
-      unit: governingBand,
-    })),
   ];
   return renderSection(formatter.t('detail:room.title'), renderFigures(figures, figures.length));
 }

@@ -57,7 +57,6 @@ export function describeRoom(
   const ratings = ROOM_RATING_SCALES.map((scale) => calculateRoomRating(scale, bandLevelsDb));
   return {
     ratings: ratings.map((rating) => ({
-      scale: rating.scale,
       value: formatRoomRating(rating, formatter),
       governingBand: formatter.t('bands:governingBand', {
         band: formatBand(rating.governingBandHz, formatter),
