@@ -5,7 +5,7 @@ import type { Language } from '@/domain/language';
 import type { SessionSetup } from '@/domain/session/session';
 import type { Settings } from '@/domain/settings';
 import { createSessionSetup } from '@dev/fakes/session-setup';
-import type { Fault, Input } from '@dev/simulator/simulator';
+import type { SimulatedFault, SimulatedInput } from '@dev/simulator/simulator';
 
 const ACTION_TIMEOUT_MS = 20_000;
 /** Longer than the double-tap guard of the app's controls. */
@@ -46,7 +46,7 @@ export function createAppDriver(page: Page, language: Language = 'en') {
   }
 
   /** The input keeps playing in real time afterwards. */
-  function setInput(input: Input): Promise<void> {
+  function setInput(input: SimulatedInput): Promise<void> {
     return page.evaluate((input) => window.decimark.simulator.setInput(input), input);
   }
 
@@ -69,13 +69,13 @@ export function createAppDriver(page: Page, language: Language = 'en') {
     fill: (label: string | RegExp, text: string) => getControl(label).fill(text),
     navigate: (url: string) => page.evaluate((url) => window.decimark.router.navigate(url), url),
     loadSampleData: () => page.evaluate(() => window.decimark.loadSampleData()),
-    setFault: (fault: Fault, isActive = true) =>
+    setFault: (fault: SimulatedFault, isActive = true) =>
       page.evaluate(({ fault, isActive }) => window.decimark.simulator.setFault(fault, isActive), {
         fault,
         isActive,
       }),
     /** Plays `durationSec` of `input` at once. */
-    async feed(input: Exclude<Input, 'microphone'>, durationSec: number): Promise<void> {
+    async feed(input: Exclude<SimulatedInput, 'microphone'>, durationSec: number): Promise<void> {
       await setInput(input);
       await page.evaluate((seconds) => window.decimark.simulator.fastForward(seconds), durationSec);
     },

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { DevHandle } from '@dev/simulator/dev-handle';
-import type { Fault, Input } from '@dev/simulator/simulator';
+import type { SimulatedFault, SimulatedInput } from '@dev/simulator/simulator';
 
-const NAMED_INPUTS: [Extract<Input, string>, string][] = [
+const NAMED_INPUTS: [Extract<SimulatedInput, string>, string][] = [
   ['office', 'Office'],
   ['compressorRoom', 'Compressor room'],
   ['grinder', 'Grinder'],
@@ -14,7 +14,7 @@ const NAMED_INPUTS: [Extract<Input, string>, string][] = [
   ['microphone', 'Computer microphone'],
 ];
 
-const FAULTS: [Fault, string][] = [
+const FAULTS: [SimulatedFault, string][] = [
   ['permissionDenied', 'Permission denied'],
   ['microphoneBusy', 'Microphone busy'],
   ['noSignal', 'No signal'],

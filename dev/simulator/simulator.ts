@@ -16,12 +16,12 @@ import { openComputerMicrophone } from './computer-microphone';
 const READING_INTERVAL_MS = 1000 / READINGS_PER_SECOND;
 
 /** A scenario, a constant level, or the computer's microphone. */
-export type Input = keyof typeof SCENARIOS | ScriptedLevel | 'microphone';
+export type SimulatedInput = keyof typeof SCENARIOS | ScriptedLevel | 'microphone';
 
-export type Fault =
+export type SimulatedFault =
   'permissionDenied' | 'microphoneBusy' | 'noSignal' | 'phoneCall' | 'failingWrites';
 
-type SimulatorState = { input: Input; faults: Partial<Record<Fault, boolean>> };
+type SimulatorState = { input: SimulatedInput; faults: Partial<Record<SimulatedFault, boolean>> };
 
 export type Simulator = ReturnType<typeof createSimulator>;
 
@@ -79,7 +79,7 @@ export function createSimulator() {
   }
 
   /** Rejects and keeps the current input if the computer's microphone cannot be opened. */
-  async function setInput(input: Input): Promise<void> {
+  async function setInput(input: SimulatedInput): Promise<void> {
     const close =
       input === 'microphone' ? await openComputerMicrophone(emitMicrophoneReading) : null;
     closeMicrophone?.();
@@ -88,7 +88,7 @@ export function createSimulator() {
     store.setState({ input });
   }
 
-  function setFault(fault: Fault, isActive: boolean): void {
+  function setFault(fault: SimulatedFault, isActive: boolean): void {
     store.setState(({ faults }) => ({ faults: { ...faults, [fault]: isActive } }));
     scriptedSource.setStartFailure(getStartFailure(store.getState()));
     if (fault === 'failingWrites') sqlDriver.setWritesFailing(isActive);

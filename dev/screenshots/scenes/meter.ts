@@ -1,9 +1,9 @@
 import type { SessionSetup } from '@/domain/session/session';
 import type { AppDriver } from '@dev/browser/app-driver';
 import type { Scene, Scenes } from '@dev/screenshots/scene';
-import type { Fault, Input } from '@dev/simulator/simulator';
+import type { SimulatedFault, SimulatedInput } from '@dev/simulator/simulator';
 
-type ScriptedInput = Exclude<Input, 'microphone'>;
+type ScriptedInput = Exclude<SimulatedInput, 'microphone'>;
 
 const OFFICE_SETUP: Partial<SessionSetup> = {
   name: 'HVAC – Riverside offices – 2027-01-08 15:30',
@@ -27,7 +27,7 @@ function createRecordingScene(act?: (app: AppDriver) => Promise<unknown>): Scene
   };
 }
 
-function createQuickCheckScene(fault?: Fault): Scene {
+function createQuickCheckScene(fault?: SimulatedFault): Scene {
   return {
     async prepare(app) {
       if (fault) await app.setFault(fault);

@@ -1,6 +1,6 @@
 import { getStandard } from '@/domain/exposure/standard';
 
-import { createPeriodTracker, type Period } from './period-tracker';
+import { createPeriodTracker, type EventPeriod } from './period-tracker';
 import type { Sample } from './sample';
 import type { SessionHeader } from './session';
 import type { EventDraft } from './session-event';
@@ -15,22 +15,22 @@ export function createEventDetector(rules: EventRules) {
   const sustainedLevelDb =
     rules.sustainedAboveDb === 'limit' ? standard.limitDb : standard.actionDb;
   const breaches = createPeriodTracker(BREACH_GAP_SEC);
-  const loudPeriods = createPeriodTracker(1);
+  const sustainedPeriods = createPeriodTracker(1);
   const overloads = createPeriodTracker(1);
   let highestPeakDb = -Infinity;
 
   function createPeriodEvents(
-    breach: Period | null,
-    loudPeriod: Period | null,
-    overload: Period | null,
+    breach: EventPeriod | null,
+    sustainedPeriod: EventPeriod | null,
+    overload: EventPeriod | null,
   ): EventDraft[] {
     const events: EventDraft[] = [];
     if (breach) {
       events.push({ type: 'breachStart', ...breach });
       events.push({ type: 'breachEnd', startT: breach.endT, levelDb: breach.levelDb });
     }
-    if (loudPeriod && loudPeriod.endT - loudPeriod.startT >= rules.sustainedMinSec) {
-      events.push({ type: 'sustained', ...loudPeriod });
+    if (sustainedPeriod && sustainedPeriod.endT - sustainedPeriod.startT >= rules.sustainedMinSec) {
+      events.push({ type: 'sustained', ...sustainedPeriod });
     }
     if (overload) events.push({ type: 'overload', ...overload });
     return events;
@@ -50,7 +50,7 @@ export function createEventDetector(rules: EventRules) {
     const { t, laeq1s } = sample;
     const periodEvents = createPeriodEvents(
       breaches.addSecond(t, laeq1s, laeq1s > standard.limitDb),
-      loudPeriods.addSecond(t, laeq1s, laeq1s > sustainedLevelDb),
+      sustainedPeriods.addSecond(t, laeq1s, laeq1s > sustainedLevelDb),
       overloads.addSecond(t, sample.peak, sample.isOverloaded),
     );
     return [...periodEvents, ...detectPeak(sample)];
@@ -59,7 +59,7 @@ export function createEventDetector(rules: EventRules) {
   function closeOpenEvents(): EventDraft[] {
     return createPeriodEvents(
       breaches.closePeriod(),
-      loudPeriods.closePeriod(),
+      sustainedPeriods.closePeriod(),
       overloads.closePeriod(),
     );
   }

@@ -1,4 +1,4 @@
-export type Period = {
+export type EventPeriod = {
   startT: number;
   /** The second after the last matching one. */
   endT: number;
@@ -8,17 +8,17 @@ export type Period = {
 
 /** Groups matching seconds into periods that end after `gapSec` consecutive other seconds. */
 export function createPeriodTracker(gapSec: number) {
-  let openPeriod: Period | null = null;
+  let openPeriod: EventPeriod | null = null;
   let periodCount = 0;
 
-  function closePeriod(): Period | null {
+  function closePeriod(): EventPeriod | null {
     const period = openPeriod;
     openPeriod = null;
     return period;
   }
 
   /** Returns the period that second `t` ended, if any. */
-  function addSecond(t: number, levelDb: number, isMatch: boolean): Period | null {
+  function addSecond(t: number, levelDb: number, isMatch: boolean): EventPeriod | null {
     if (!isMatch) {
       return openPeriod !== null && t + 1 - openPeriod.endT >= gapSec ? closePeriod() : null;
     }

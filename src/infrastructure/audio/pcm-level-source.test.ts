@@ -2,11 +2,11 @@ import { describe, expect, it, vi } from 'vitest';
 
 import { createTone } from '@test/support/pcm-signals';
 
-import { createPcmLevelSource, type Microphone } from './pcm-level-source';
+import { createPcmLevelSource, type PcmInput } from './pcm-level-source';
 
 type FakeStream = { emitTone: (durationSec: number) => void };
 
-function createHarness(overrides: Partial<Microphone> = {}, sampleRateHz = 48_000) {
+function createHarness(overrides: Partial<PcmInput> = {}, sampleRateHz = 48_000) {
   const streams: FakeStream[] = [];
   const events: string[] = [];
   const hooks = { onOpening: () => {} };

@@ -10,7 +10,8 @@ import { createBufferHandler, type PcmBuffer } from './pcm-buffer-handler';
 /** An open stream of mono samples. */
 export type PcmStream = { sampleRateHz: number; close: () => void };
 
-export type Microphone = {
+/** What a platform supplies to open its microphone. */
+export type PcmInput = {
   /** Added to every level, so that 94 dB SPL nominally reads 0 dBFS. */
   inputGainDb: number;
   hasPermission: () => Promise<boolean>;
@@ -21,7 +22,7 @@ export type Microphone = {
   isBusyError: (error: unknown) => boolean;
 };
 
-export function createPcmLevelSource(microphone: Microphone): LevelSource {
+export function createPcmLevelSource(input: PcmInput): LevelSource {
   let activeStream: PcmStream | null = null;
   /** Incremented by every `start` and `stop`, which cancels the starts that came before. */
   let generation = 0;
@@ -34,24 +35,24 @@ export function createPcmLevelSource(microphone: Microphone): LevelSource {
     stream?.close();
   }
 
-  async function open(
+  async function openInput(
     options: LevelSourceOptions,
     isCurrent: () => boolean,
   ): Promise<MicrophoneFailure | null> {
     if (!isCurrent()) return null;
     // On Android even a request for a granted permission can pause the activity.
-    const isGranted = (await microphone.hasPermission()) || (await microphone.requestPermission());
+    const isGranted = (await input.hasPermission()) || (await input.requestPermission());
     if (!isGranted) return 'permissionDenied';
     if (!isCurrent()) return null;
 
     const handleBuffer = createBufferHandler({
-      inputGainDb: microphone.inputGainDb,
+      inputGainDb: input.inputGainDb,
       hasOctaveBands: options.hasOctaveBands,
       onReading: (reading) => {
         if (isCurrent()) options.onReading(reading);
       },
     });
-    const stream = await microphone.openStream(handleBuffer);
+    const stream = await input.openStream(handleBuffer);
     if (!isCurrent()) {
       stream.close();
       return null;
@@ -65,17 +66,15 @@ export function createPcmLevelSource(microphone: Microphone): LevelSource {
   }
 
   return {
-    hasPermission: microphone.hasPermission,
+    hasPermission: input.hasPermission,
     start(options) {
       stop();
       const startGeneration = generation;
       // Starts run one at a time: iOS streams share one audio session, so closing a cancelled
       // stream after its successor has opened would silence the successor.
       const result = lastStart
-        .then(() => open(options, () => generation === startGeneration))
-        .catch((error): MicrophoneFailure =>
-          microphone.isBusyError(error) ? 'busy' : 'unavailable',
-        );
+        .then(() => openInput(options, () => generation === startGeneration))
+        .catch((error): MicrophoneFailure => (input.isBusyError(error) ? 'busy' : 'unavailable'));
       lastStart = result;
       return result;
     },

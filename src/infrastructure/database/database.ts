@@ -3,12 +3,12 @@ import { toStorageError } from './to-storage-error';
 
 export type Database = ReturnType<typeof createDatabase>;
 
-type Task<Result> = (connection: SqlConnection) => Promise<Result>;
+type ConnectionTask<Result> = (connection: SqlConnection) => Promise<Result>;
 
 /** Commits when `task` resolves and rolls back when it rejects. */
 export async function runInTransaction<Result>(
   connection: SqlConnection,
-  task: Task<Result>,
+  task: ConnectionTask<Result>,
 ): Promise<Result> {
   await connection.execute('BEGIN IMMEDIATE');
   try {
@@ -29,7 +29,7 @@ export async function runInTransaction<Result>(
 export function createDatabase(connection: SqlConnection) {
   let queueTail: Promise<unknown> = Promise.resolve();
 
-  function runTask<Result>(task: Task<Result>): Promise<Result> {
+  function runTask<Result>(task: ConnectionTask<Result>): Promise<Result> {
     const result = queueTail
       .then(() => task(connection))
       .catch((error: unknown) => {
@@ -41,7 +41,7 @@ export function createDatabase(connection: SqlConnection) {
 
   return {
     runTask,
-    runTransaction: <Result>(task: Task<Result>) =>
+    runTransaction: <Result>(task: ConnectionTask<Result>) =>
       runTask(() => runInTransaction(connection, task)),
     query: <Row>(sql: string, parameters?: SqlValue[]) =>
       runTask(() => connection.query<Row>(sql, parameters)),
