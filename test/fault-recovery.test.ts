@@ -111,7 +111,7 @@ const scenarioArbitrary = fc.record({
   recoveryCrash: fc.option(fc.nat(14), { freq: 2 }),
 });
 
-async function launch(storageProvider) {
+async function launchApplication(storageProvider) {
   const services = { ...createNodeServices(), storageProvider };
   const application = await openApplication(services);
   await application.settings.updateSettings({ sustainedMinSec: 4 });
@@ -119,7 +119,7 @@ async function launch(storageProvider) {
 }
 
 /** Plays `actions` until `maxDurationSec` is measured, and returns the session's id. */
-async function record(application, scenario, { disk, maxDurationSec = Infinity }) {
+async function recordScenario(application, scenario, { disk, maxDurationSec = Infinity }) {
   const { recorder, services } = application;
   const { standardId, hasOctaveBands, initialFault, actions } = scenario;
   const getDurationSec = () => recorder.liveStore.getState().summary?.durationSec ?? 0;
@@ -162,8 +162,8 @@ async function readResult({ library }, sessionId, userEventEndT) {
 }
 
 async function recordWithoutFaults(scenario, maxDurationSec) {
-  const application = await launch(createNodeServices().storageProvider);
-  const sessionId = await record(application, scenario, { maxDurationSec });
+  const application = await launchApplication(createNodeServices().storageProvider);
+  const sessionId = await recordScenario(application, scenario, { maxDurationSec });
   await application.recorder.stop();
   const result = await readResult(application, sessionId, maxDurationSec);
   await application.storage.close();
@@ -177,7 +177,7 @@ async function checkStop(scenario, disk, application, sessionId) {
 
   disk.setFault(null);
   expect(await application.writer.flush()).toBe(true);
-  const relaunched = await launch(disk.storageProvider);
+  const relaunched = await launchApplication(disk.storageProvider);
   expect(await readResult(relaunched, sessionId, Infinity)).toEqual(expected);
 }
 
@@ -190,11 +190,11 @@ async function checkCrash(scenario, disk, application, sessionId) {
     'SELECT count(*) AS committedCount FROM samples',
   );
   if (scenario.recoveryCrash !== null) {
-    void launch(disk.storageProvider);
+    void launchApplication(disk.storageProvider);
     await disk.crash(scenario.recoveryCrash);
   }
 
-  const relaunched = await launch(disk.storageProvider);
+  const relaunched = await launchApplication(disk.storageProvider);
 
   // A mark or pause after the last committed sample may or may not have been committed.
   const result = await readResult(relaunched, sessionId, committedCount);
@@ -207,8 +207,8 @@ test('failed writes and crashes leave the result of the same samples recorded wi
   await fc.assert(
     fc.asyncProperty(scenarioArbitrary, async (scenario) => {
       const disk = await createFaultyDisk();
-      const application = await launch(disk.storageProvider);
-      const sessionId = await record(application, scenario, { disk });
+      const application = await launchApplication(disk.storageProvider);
+      const sessionId = await recordScenario(application, scenario, { disk });
       await (scenario.crash ? checkCrash : checkStop)(scenario, disk, application, sessionId);
       await disk.connection.close();
     }),

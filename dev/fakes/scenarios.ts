@@ -1,6 +1,6 @@
 import type { ScriptedLevel } from './scripted-level-source';
 
-/** The level of a scripted place at `timeSec` after its start. */
+/** The level of a scripted noise source at `timeSec` after its start. */
 export type Scenario = (timeSec: number) => ScriptedLevel;
 
 /** A repeatable fluctuation within ±`amplitudeDb`, from sines whose periods do not align. */

@@ -34,7 +34,7 @@ async function loadPlayback(options: ReplayOptions): Promise<Playback> {
 
 /** Records the file with the production recorder, and reads the session back from the database. */
 export async function replayFile(options: ReplayOptions) {
-  const play = await loadPlayback(options);
+  const playInput = await loadPlayback(options);
   const services = createNodeServices();
   services.clock.setEpochMs(Date.now());
   const application = await openApplication(services);
@@ -60,7 +60,7 @@ export async function replayFile(options: ReplayOptions) {
     }),
   );
   try {
-    play(services.levelSource);
+    playInput(services.levelSource);
   } finally {
     await recorder.stop();
     await application.writer.flush();

@@ -28,7 +28,7 @@ beforeAll(() => {
 
 afterAll(() => jest.mocked(Socket.prototype.connect).mockRestore());
 
-async function recordInspection(app: RenderedApp): Promise<void> {
+async function recordSession(app: RenderedApp): Promise<void> {
   await press('Start inspection');
   await fill('Site', 'Plant B');
   await press('Start');
@@ -40,7 +40,7 @@ async function recordInspection(app: RenderedApp): Promise<void> {
 
 it('check 10: the CSV has the automatic name, a header row and one row per event', async () => {
   const app = await renderApp({ settings: { businessMode: 'hvac' } });
-  await recordInspection(app);
+  await recordSession(app);
   await press('Export CSV');
   await press(/^Events.*One row per event/);
 
@@ -58,7 +58,7 @@ it('check 10: the CSV has the automatic name, a header row and one row per event
 
 it('check 11: an inspection and its PDF export use no network', async () => {
   const app = await renderApp();
-  await recordInspection(app);
+  await recordSession(app);
   await press('Export PDF');
   await press('Share PDF');
 

@@ -5,7 +5,7 @@ import { listSavedEvents, listSavedSessions, stopRecording } from '@test/support
 import { renderApp } from '@test/support/render-app';
 import type { StandardId } from '@/domain/exposure/standard';
 
-async function startInspection(defaultStandardId: StandardId) {
+async function startSession(defaultStandardId: StandardId) {
   const app = await renderApp({ url: '/meter', settings: { defaultStandardId } });
   await press('Start inspection');
   await press('Start');
@@ -13,7 +13,7 @@ async function startInspection(defaultStandardId: StandardId) {
 }
 
 test('check 4: 88 dB for 60 s under NIOSH shows 4 h allowed and a dose of 0.42%', async () => {
-  const app = await startInspection('niosh');
+  const app = await startSession('niosh');
   await app.feed(88, 60);
 
   expect(screen.getByLabelText('Allowed time 4 h')).toBeOnTheScreen();
@@ -21,7 +21,7 @@ test('check 4: 88 dB for 60 s under NIOSH shows 4 h allowed and a dose of 0.42%'
 });
 
 test('check 5: 95 dB for 8 h under KOSHA gives TWA 95 and "Limit exceeded"', async () => {
-  const app = await startInspection('kosha');
+  const app = await startSession('kosha');
   await app.feed(95, 8 * 3600);
   await stopRecording();
 
@@ -30,7 +30,7 @@ test('check 5: 95 dB for 8 h under KOSHA gives TWA 95 and "Limit exceeded"', asy
 });
 
 test('check 7: 92 dB for 10 s and then 70 dB under OSHA is one breach', async () => {
-  const app = await startInspection('osha');
+  const app = await startSession('osha');
   await app.feed(92, 10);
   await app.feed(70, 5);
   expect(screen.getByText(/^1 breach ·/)).toBeOnTheScreen();

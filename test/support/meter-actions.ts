@@ -16,7 +16,7 @@ export async function stopRecording(): Promise<void> {
   await press('Stop and save');
 }
 
-export async function leaveAndReturn({ services }: RenderedApp): Promise<void> {
+export async function backgroundAndForegroundApp({ services }: RenderedApp): Promise<void> {
   await runAction(() => services.device.setVisibility('background'));
   await runAction(() => services.device.setVisibility('foreground'));
 }

@@ -18,15 +18,15 @@ let source;
 let target;
 let backupPath;
 
-async function openPhone() {
+async function openFileApplication() {
   const directory = createTemporaryDirectory();
   const databasePath = path.join(directory, DATABASE_FILE_NAME);
   return { ...(await openTestApplication(directory)), directory, databasePath };
 }
 
-async function shareBackup(phone) {
-  await createBackup(phone.application);
-  return phone.exportState.sharedFiles.at(-1).path;
+async function shareBackup(app) {
+  await createBackup(app.application);
+  return app.exportState.sharedFiles.at(-1).path;
 }
 
 async function restoreBackup(fileOverrides) {
@@ -37,7 +37,7 @@ async function restoreBackup(fileOverrides) {
 }
 
 beforeEach(async () => {
-  [source, target] = [await openPhone(), await openPhone()];
+  [source, target] = [await openFileApplication(), await openFileApplication()];
   await addFixtureRecords(source.application);
   backupPath = await shareBackup(source);
 });

@@ -33,13 +33,13 @@ export function createRestore(
   const isBusy = () => 'fraction' in store.getState();
 
   /** A copy that cannot be deleted now is deleted at the next launch. */
-  async function finish(state: RestoreState): Promise<void> {
+  async function finishRestore(state: RestoreState): Promise<void> {
     setState(state);
     await storageProvider.discardImportedBackup().catch(() => undefined);
   }
 
   function finishWithError(error: unknown): Promise<void> {
-    return finish(
+    return finishRestore(
       error instanceof BackupError
         ? { status: 'refused', defect: error.defect }
         : { status: 'failed', failure: getStorageFailure(error) },
@@ -66,7 +66,10 @@ export function createRestore(
   async function confirmRestore(): Promise<void> {
     if (store.getState().status !== 'ready') return;
     try {
-      await finish({ status: 'done', addedCounts: await applyBackup(startProgress('restoring')) });
+      await finishRestore({
+        status: 'done',
+        addedCounts: await applyBackup(startProgress('restoring')),
+      });
     } catch (error) {
       await finishWithError(error);
     }
@@ -74,7 +77,7 @@ export function createRestore(
 
   /** Discards a checked backup or a result. Work in progress continues. */
   async function dismiss(): Promise<void> {
-    if (!isBusy()) await finish({ status: 'idle' });
+    if (!isBusy()) await finishRestore({ status: 'idle' });
   }
 
   return { store, pickBackup, confirmRestore, dismiss };

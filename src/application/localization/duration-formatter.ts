@@ -49,8 +49,10 @@ export function createDurationFormatter(t: Translate) {
   /** 0:07, 12:08, 1:02:03. */
   function formatStopwatch(elapsedSec: number): string {
     const { hours, minutes, seconds } = splitDuration(elapsedSec);
-    const pad = (value: number) => String(value).padStart(2, '0');
-    return hours > 0 ? `${hours}:${pad(minutes)}:${pad(seconds)}` : `${minutes}:${pad(seconds)}`;
+    const padToTwoDigits = (value: number) => String(value).padStart(2, '0');
+    return hours > 0
+      ? `${hours}:${padToTwoDigits(minutes)}:${padToTwoDigits(seconds)}`
+      : `${minutes}:${padToTwoDigits(seconds)}`;
   }
 
   return { formatDuration, formatShortDuration, formatAllowedTime, formatStopwatch };

@@ -22,7 +22,7 @@ export type Microphone = ReturnType<typeof createMicrophone>;
 export function createMicrophone({ levelSource, device }: Services) {
   let owner: MicrophoneClient | null = null;
   let stopWatching: (() => void) | null = null;
-  let silentMs = 0;
+  let noSignalMs = 0;
 
   /** Does nothing when another client has acquired the microphone since. */
   function release(client: MicrophoneClient): void {
@@ -40,10 +40,10 @@ export function createMicrophone({ levelSource, device }: Services) {
     }
 
     // Counting intervals, not elapsed time, keeps a blocked JavaScript thread from looking silent.
-    silentMs = 0;
+    noSignalMs = 0;
     const interval = setInterval(() => {
-      silentMs += SIGNAL_CHECK_INTERVAL_MS;
-      if (silentMs > NO_SIGNAL_TIMEOUT_MS) interrupt('noSignal');
+      noSignalMs += SIGNAL_CHECK_INTERVAL_MS;
+      if (noSignalMs > NO_SIGNAL_TIMEOUT_MS) interrupt('noSignal');
     }, SIGNAL_CHECK_INTERVAL_MS);
     const unsubscribe = device.subscribeToVisibility((visibility) => {
       if (visibility === 'background') interrupt('background');
@@ -71,7 +71,7 @@ export function createMicrophone({ levelSource, device }: Services) {
       hasOctaveBands: client.hasOctaveBands,
       onReading(reading) {
         if (owner !== client || !isFiniteReading(reading)) return;
-        silentMs = 0;
+        noSignalMs = 0;
         client.onReading(reading);
       },
     });

@@ -168,9 +168,9 @@ describe('pause', () => {
     ['an unchanged clock', () => app.clock.advanceBy(90_000)],
     ['a suspended device', () => app.clock.setEpochMs(app.clock.getEpochMs() + 90_000)],
     ['a clock that was set back', () => [app.clock.advanceBy(90_000), app.clock.setEpochMs(0)]],
-  ])('a pause is stored with its length under %s', async (_title, passTime) => {
+  ])('a pause is stored with its length under %s', async (_title, advanceClock) => {
     app.recorder.pause('user');
-    passTime();
+    advanceClock();
     await app.recorder.resume();
 
     const session = await app.recorder.stop();

@@ -14,22 +14,22 @@ const RULE_CAVEATS = ['standard', 'doseThreshold', 'shiftHours'] as const;
 export type ComparisonCaveat = (typeof LEVEL_CAVEATS | typeof RULE_CAVEATS)[number];
 
 function hasCaveat(caveat: ComparisonCaveat, sessions: readonly Session[]): boolean {
-  const differs = (property: keyof Session) =>
+  const hasDifferentValues = (property: keyof Session) =>
     new Set(sessions.map((session) => session[property])).size > 1;
   switch (caveat) {
     case 'calibration':
-      return differs('calibrationOffsetDb') || differs('deviceReferenceDb');
+      return hasDifferentValues('calibrationOffsetDb') || hasDifferentValues('deviceReferenceDb');
     case 'device':
-      return differs('deviceModel');
+      return hasDifferentValues('deviceModel');
     case 'overload':
       return sessions.some((session) => session.overloadSec > 0);
     case 'tooShort':
       return sessions.some((session) => isTooShortForTwa(session.durationSec));
     case 'standard':
-      return differs('standardId');
+      return hasDifferentValues('standardId');
     case 'doseThreshold':
     case 'shiftHours':
-      return differs(caveat);
+      return hasDifferentValues(caveat);
   }
 }
 

@@ -1,5 +1,5 @@
 import { addScriptedSession, expandSegments } from '@dev/sample-data/add-scripted-session';
-import { createTextScript } from '@test/support/hostile-text';
+import { createTextScript } from '@test/support/create-text-script';
 import { openTestApplication } from '@test/support/open-test-application';
 import { parseCsv } from '@test/support/parse-csv';
 import fc from 'fast-check';

@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { MAX_SESSION_DURATION_SEC } from '@/domain/session/session';
 import { advanceTimers, navigate, press, runAction } from '@test/support/interactions';
 import {
-  leaveAndReturn,
+  backgroundAndForegroundApp,
   listSavedEvents,
   listSavedSessions,
   renderRecording,
@@ -26,7 +26,7 @@ describe('background', () => {
     async (url) => {
       const app = await renderRecording();
       await navigate(url);
-      await leaveAndReturn(app);
+      await backgroundAndForegroundApp(app);
       expect(screen.getByText('Resume?')).toBeOnTheScreen();
 
       await press('Resume');
@@ -38,14 +38,14 @@ describe('background', () => {
   test('asks when a call first showed as no signal', async () => {
     const app = await renderRecording();
     await advanceTimers(SILENCE_MS);
-    await leaveAndReturn(app);
+    await backgroundAndForegroundApp(app);
     expect(screen.getByText('Resume?')).toBeOnTheScreen();
   });
 
   test('does not ask after a pause by the user', async () => {
     const app = await renderRecording();
     await press('Pause');
-    await leaveAndReturn(app);
+    await backgroundAndForegroundApp(app);
     expect(screen.queryByText('Resume?')).toBeNull();
   });
 
@@ -65,7 +65,7 @@ describe('background', () => {
 
   test('stays paused when the question is declined', async () => {
     const app = await renderRecording();
-    await leaveAndReturn(app);
+    await backgroundAndForegroundApp(app);
     await press('Stay paused');
     expect(screen.getByText('Paused')).toBeOnTheScreen();
     expect(app.services.levelSource.isStarted()).toBe(false);
@@ -103,7 +103,7 @@ describe('no signal', () => {
 describe('failed resume', () => {
   test('names a busy microphone and can be retried', async () => {
     const app = await renderRecording();
-    await leaveAndReturn(app);
+    await backgroundAndForegroundApp(app);
     app.services.levelSource.setStartFailure('busy');
     await press('Resume');
     expect(screen.getByText('The microphone is in use')).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { MicrophoneFailure } from '@/application/ports/level-source';
 import { advanceTimers, navigate, press, runAction } from '@test/support/interactions';
-import { leaveAndReturn, listSavedSessions } from '@test/support/meter-actions';
+import { backgroundAndForegroundApp, listSavedSessions } from '@test/support/meter-actions';
 import { renderApp } from '@test/support/render-app';
 
 async function startQuickCheck(failure: MicrophoneFailure | null = null) {
@@ -64,7 +64,7 @@ test('notices permission granted in the system settings', async () => {
   const app = await startQuickCheck('permissionDenied');
   await press('Open Settings');
   app.services.levelSource.setStartFailure(null);
-  await leaveAndReturn(app);
+  await backgroundAndForegroundApp(app);
   await app.feed(60, 1);
   expect(screen.getByLabelText('62.0 dB(A)')).toBeOnTheScreen();
 });

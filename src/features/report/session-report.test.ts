@@ -1,5 +1,5 @@
 import { addScriptedSession, expandSegments } from '@dev/sample-data/add-scripted-session';
-import { createTextScript, TEXT_FIELDS } from '@test/support/hostile-text';
+import { createTextScript, TEXT_FIELDS } from '@test/support/create-text-script';
 import { openTestApplication } from '@test/support/open-test-application';
 import { expect, test } from 'vitest';
 

@@ -31,8 +31,8 @@ import {
 import { renderRoomRatingSection } from './room-sections';
 import { renderLegend, renderSeriesSymbol, SYMBOL_SIZE } from './svg-parts';
 
-/** The height of page 1 without the timeline. Long fields or a room rating make it `crowded`. */
-const RESERVED_HEIGHTS_PX = { regular: 735, crowded: 805 };
+/** The height of page 1 without the timeline. Long fields or a room rating make it `dense`. */
+const RESERVED_HEIGHTS_PX = { regular: 735, dense: 805 };
 const FIGURE_COLUMN_COUNT = 6;
 
 function listFields(session: Session, formatter: Formatter): Field[] {
@@ -111,8 +111,8 @@ export function renderSessionSummary(report: SessionReport, context: ReportConte
   const standard = getStandard(session.standardId);
   const verdict = describeVerdict(session, standard, formatter.t);
   const fields = listFields(session, formatter);
-  const isCrowded = hasLongField(fields) || session.octaveBandLevelsDb !== null;
-  const reservedHeightPx = RESERVED_HEIGHTS_PX[isCrowded ? 'crowded' : 'regular'];
+  const isDense = hasLongField(fields) || session.octaveBandLevelsDb !== null;
+  const reservedHeightPx = RESERVED_HEIGHTS_PX[isDense ? 'dense' : 'regular'];
   const listFigures = (...ids: FigureId[]) => ids.map((id) => getFigure(id, session, formatter));
   const figures = [
     ...listFigures('dose', 'shiftDose', 'allowedTime'),

@@ -24,7 +24,7 @@ beforeEach(() => {
   copyFileSync(FIXTURE_PATH, databasePath);
 });
 
-async function launch() {
+async function startLauncher() {
   const launcher = createLauncher(createNodeServices(directory));
   await vi.waitFor(() => expect(launcher.store.getState().status).not.toBe('opening'));
   return launcher;
@@ -42,7 +42,7 @@ test.each([
   damageFile();
   const content = readFileSync(databasePath);
 
-  const launcher = await launch();
+  const launcher = await startLauncher();
   await launcher.retry();
 
   expect(launcher.store.getState()).toEqual({ status: 'failed', failure });
@@ -51,7 +51,7 @@ test.each([
 
 test('starting fresh sets the file aside with its write-ahead log', async () => {
   writeFileSync(databasePath, GARBAGE);
-  const launcher = await launch();
+  const launcher = await startLauncher();
   writeFileSync(`${databasePath}-wal`, 'log');
   writeFileSync(`${databasePath}-shm`, 'index');
 
@@ -67,7 +67,7 @@ test('starting fresh sets the file aside with its write-ahead log', async () => 
 
 test('starting fresh again keeps the first file, and deleting all data removes both', async () => {
   writeFileSync(databasePath, GARBAGE);
-  const launcher = await launch();
+  const launcher = await startLauncher();
   await launcher.startFresh();
   launcher.showRecoveryOptions();
   await launcher.startFresh();
@@ -81,7 +81,7 @@ test('starting fresh again keeps the first file, and deleting all data removes b
 
 test('a restore replaces the file and sets the old one aside', async () => {
   writeFileSync(databasePath, GARBAGE);
-  const launcher = await launch();
+  const launcher = await startLauncher();
   launcher.services.filePicker.selectFile(FIXTURE_PATH);
 
   await launcher.restore.pickBackup();
@@ -93,7 +93,7 @@ test('a restore replaces the file and sets the old one aside', async () => {
 
 test('a restore that fails leaves the old file in place', async () => {
   writeFileSync(databasePath, GARBAGE);
-  const launcher = await launch();
+  const launcher = await startLauncher();
   launcher.services.filePicker.selectFile(FIXTURE_PATH);
   await launcher.restore.pickBackup();
   launcher.services.sqlDriver.setWritesFailing(true);
@@ -105,7 +105,7 @@ test('a restore that fails leaves the old file in place', async () => {
 });
 
 test('leaving the recovery options returns to the same application', async () => {
-  const launcher = await launch();
+  const launcher = await startLauncher();
   const application = getOpenApplication(launcher);
 
   launcher.showRecoveryOptions();
@@ -115,7 +115,7 @@ test('leaving the recovery options returns to the same application', async () =>
 });
 
 test('a session that the old database could not store moves to the new one', async () => {
-  const launcher = await launch();
+  const launcher = await startLauncher();
   const { recorder, services } = getOpenApplication(launcher);
   services.sqlDriver.setWritesFailing(true);
   await recorder.start(createSessionSetup());

@@ -23,7 +23,7 @@ export function createLauncher(services: Services) {
   /** Sessions that a replaced database could not store. The next database receives them. */
   const unsavedChanges: SessionChanges[] = [];
 
-  async function open(): Promise<void> {
+  async function launchApplication(): Promise<void> {
     store.setState({ status: 'opening' }, true);
     try {
       const application = await openApplication(services);
@@ -38,7 +38,7 @@ export function createLauncher(services: Services) {
   async function retry(): Promise<void> {
     const state = store.getState();
     if (state.status !== 'failed') return;
-    if (state.application === undefined) return open();
+    if (state.application === undefined) return launchApplication();
     store.setState({ status: 'open', application: state.application }, true);
   }
 
@@ -51,7 +51,7 @@ export function createLauncher(services: Services) {
       unsavedChanges.push(...(await state.application.close()));
     }
     await services.storageProvider.replaceDatabase(source);
-    await open();
+    await launchApplication();
   }
 
   const restore = createRestore(services, async (onProgress) => {
@@ -68,7 +68,7 @@ export function createLauncher(services: Services) {
     store.setState({ status: 'failed', failure: 'corrupt', application: state.application }, true);
   }
 
-  void open();
+  void launchApplication();
   return {
     services,
     store,
