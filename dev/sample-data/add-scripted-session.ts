@@ -7,7 +7,7 @@ import { createSessionSetup } from '@dev/fakes/session-setup';
 
 import type { Application } from '@/application/application';
 import { createSessionHeader } from '@/application/recording/create-session-header';
-import { createSample } from '@/domain/session/create-sample';
+import { createSample, getCorrectionDb } from '@/domain/session/create-sample';
 import type { Session, SessionHeader } from '@/domain/session/session';
 import { createSessionAccumulator } from '@/domain/session/session-accumulator';
 import { createEvent } from '@/domain/session/session-event';
@@ -46,7 +46,7 @@ export async function addScriptedSession(
     ...overrides,
   };
 
-  const correctionDb = header.deviceReferenceDb + header.calibrationOffsetDb;
+  const correctionDb = getCorrectionDb(header);
   const samples = levels.map((level, t) =>
     createSample(t, [createScriptedReading(level, header.hasOctaveBands)], correctionDb),
   );

@@ -1,5 +1,5 @@
-import { type RecordedSource, sumDurationsSec, type Task } from '@/domain/assessment/assessment';
-import type { ExposurePeriod } from '@/domain/exposure/dose';
+import type { RecordedSource, Task } from '@/domain/assessment/assessment';
+import { type ExposurePeriod, sumDurationsSec } from '@/domain/exposure/dose';
 
 export function createTypedTask(levelDb: number, durationMin: number): Task {
   const name = `${levelDb} dB`;

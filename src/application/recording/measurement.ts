@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type Reading, READINGS_PER_SECOND } from '@/domain/acoustics/reading';
 import { getStandard } from '@/domain/exposure/standard';
-import { createSample } from '@/domain/session/create-sample';
+import { createSample, getCorrectionDb } from '@/domain/session/create-sample';
 import { createDisplayLevelFilter, type DisplayLevel } from '@/domain/session/display-level';
 import type { Sample } from '@/domain/session/sample';
 import type { SessionHeader, SessionSummary } from '@/domain/session/session';
@@ -36,7 +36,7 @@ export function createMeasurement(
   liveStore: LiveStore,
   onSample?: (sample: Sample, events: EventDraft[]) => void,
 ) {
-  const correctionDb = rules.deviceReferenceDb + rules.calibrationOffsetDb;
+  const correctionDb = getCorrectionDb(rules);
   const displayFilter = createDisplayLevelFilter(getStandard(rules.standardId), correctionDb);
   const accumulator = createSessionAccumulator(rules);
   let readings: Reading[] = [];

@@ -1,5 +1,4 @@
-import { sumDurationsSec } from '@/domain/assessment/assessment';
-import type { ExposurePeriod } from '@/domain/exposure/dose';
+import { type ExposurePeriod, sumDurationsSec } from '@/domain/exposure/dose';
 import type { DataVersion } from '@/application/data-version';
 import type { Page, SessionChanges, SessionFilter, Storage } from '@/application/ports/storage';
 import type { Session, SessionMetadata } from '@/domain/session/session';

@@ -1,9 +1,8 @@
 import * as z from 'zod';
 
-import { roundDb } from '@/domain/acoustics/decibels';
 import { type DurationUnit, parseDurationSec } from '@/domain/input/duration';
 import {
-  createNumberFieldSchema,
+  createLevelFieldSchema,
   nameFieldSchema,
   withFieldError,
 } from '@/domain/input/field-schemas';
@@ -24,7 +23,7 @@ function createDurationFieldSchema(unit: DurationUnit) {
 export const nameFormSchema = z.object({ name: nameFieldSchema });
 
 export const levelFormSchema = z.object({
-  levelDb: createNumberFieldSchema(TYPED_LEVEL_RANGE_DB).transform(roundDb),
+  levelDb: createLevelFieldSchema(TYPED_LEVEL_RANGE_DB),
 });
 
 /** Both fields parse to seconds; their sum is the task's duration. */

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { type ExposurePeriod, SECONDS_PER_HOUR } from '@/domain/exposure/dose';
+import { type ExposurePeriod, SECONDS_PER_HOUR, sumDurationsSec } from '@/domain/exposure/dose';
 import { STANDARD_IDS } from '@/domain/exposure/standard';
 import { type Session, sessionSchema } from '@/domain/session/session';
 
@@ -61,10 +61,6 @@ export function createRecordedSource(
 ): RecordedSource {
   const identity = { type: 'recorded', sessionId: session.id, sessionName: session.name };
   return recordedSourceSchema.parse({ ...session, ...identity, histogram });
-}
-
-export function sumDurationsSec(items: readonly { durationSec: number }[]): number {
-  return items.reduce((sum, item) => sum + item.durationSec, 0);
 }
 
 /** The part of the longest working day that the tasks other than `taskId` leave. */

@@ -1,9 +1,9 @@
-import { calculateTwaDb } from '@/domain/exposure/dose';
+import { calculateTwaDb, sumDurationsSec } from '@/domain/exposure/dose';
 import type { ShiftExposure } from '@/domain/exposure/shift-exposure';
 import { getStandard, type Standard } from '@/domain/exposure/standard';
 import { decideVerdict, type ExposureLevels } from '@/domain/exposure/verdict';
 
-import { type Assessment, sumDurationsSec } from './assessment';
+import type { Assessment } from './assessment';
 import { assessTask, type TaskExposure } from './task-exposure';
 
 export type DailyExposure = ShiftExposure &

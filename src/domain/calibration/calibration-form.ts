@@ -1,17 +1,12 @@
 import * as z from 'zod';
 
-import { roundDb } from '@/domain/acoustics/decibels';
 import type { NumberRange } from '@/domain/input/decimal';
-import { createNumberFieldSchema, optionalTextFieldSchema } from '@/domain/input/field-schemas';
+import { createLevelFieldSchema, optionalTextFieldSchema } from '@/domain/input/field-schemas';
 
 import { DEVICE_REFERENCE_RANGE_DB, OFFSET_RANGE_DB } from './calibration';
 
 /** What a sound level meter can read. */
 const REFERENCE_RANGE_DB: NumberRange = { min: 20, max: 140 };
-
-function createLevelFieldSchema(range: NumberRange) {
-  return createNumberFieldSchema(range).transform(roundDb);
-}
 
 export const referenceFormSchema = z.object({
   referenceDb: createLevelFieldSchema(REFERENCE_RANGE_DB),

@@ -9,6 +9,10 @@ export const CRITERION_DURATION_SEC = 8 * SECONDS_PER_HOUR;
 /** Time spent at one level. */
 export type ExposurePeriod = { levelDb: number; durationSec: number };
 
+export function sumDurationsSec(items: readonly { durationSec: number }[]): number {
+  return items.reduce((sum, item) => sum + item.durationSec, 0);
+}
+
 /** T = 8 h / 2^((L − criterion) / exchange): 29 CFR 1910.95 Appendix A, NIOSH 98-126 §1.1.1. */
 export function calculateAllowedTimeSec(levelDb: number, standard: Standard): number {
   return CRITERION_DURATION_SEC / 2 ** ((levelDb - standard.criterionDb) / standard.exchangeDb);

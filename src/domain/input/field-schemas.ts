@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { isInRange, type NumberRange, parseDecimal } from './decimal';
 import { cleanText, isTextWithinLength } from './text';
+import { roundDb } from '@/domain/acoustics/decibels';
 
 export const MAX_NAME_LENGTH = 80;
 export const MAX_TEXT_LENGTH = 200;
@@ -50,6 +51,10 @@ export function createNumberFieldSchema(range: NumberRange) {
     .refine((text) => parseDecimal(text) !== null, withFieldError({ code: 'notANumber' }))
     .transform((text) => parseDecimal(text) ?? NaN)
     .refine((value) => isInRange(value, range), withFieldError({ code: 'outOfRange', ...range }));
+}
+
+export function createLevelFieldSchema(rangeDb: NumberRange) {
+  return createNumberFieldSchema(rangeDb).transform(roundDb);
 }
 
 /** Validates typed `input` against an object of field schemas; each field reports one error. */

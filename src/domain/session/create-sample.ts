@@ -3,6 +3,7 @@ import { OCTAVE_BANDS_HZ } from '@/domain/acoustics/octave-bands';
 import type { Reading } from '@/domain/acoustics/reading';
 
 import type { Sample } from './sample';
+import type { SessionHeader } from './session';
 
 export function isFiniteReading(reading: Reading): boolean {
   const { aWeightedDbfs, cWeightedDbfs, cPeakDbfs, bandLevelsDbfs } = reading;
@@ -11,10 +12,14 @@ export function isFiniteReading(reading: Reading): boolean {
   );
 }
 
-/**
- * Combines consecutive readings into one sample.
- * @param correctionDb Device reference plus calibration offset, which converts dBFS to dB SPL.
- */
+/** Converts dBFS to dB SPL when added to a level. */
+export function getCorrectionDb(
+  header: Pick<SessionHeader, 'deviceReferenceDb' | 'calibrationOffsetDb'>,
+): number {
+  return header.deviceReferenceDb + header.calibrationOffsetDb;
+}
+
+/** Combines consecutive readings into one sample. `correctionDb` is from `getCorrectionDb`. */
 export function createSample(
   t: number,
   readings: readonly Reading[],

@@ -5,6 +5,7 @@ import { type Html, html } from './html';
 import type { SessionReport } from './load-session-report';
 import type { ReportContext } from './report-document';
 import { renderSection, renderShareBar, renderTable } from './report-parts';
+import { sumDurationsSec } from '@/domain/exposure/dose';
 
 /** The time spent below the action level, between it and the limit, and above the limit. */
 export function renderLevelDistributionSection(
@@ -22,9 +23,9 @@ export function renderLevelDistributionSection(
   };
 
   const rows = VERDICTS.map((tier) => {
-    const durationSec = histogram
-      .filter(({ levelDb }) => classifyLevel(levelDb, standard) === tier)
-      .reduce((sum, period) => sum + period.durationSec, 0);
+    const durationSec = sumDurationsSec(
+      histogram.filter(({ levelDb }) => classifyLevel(levelDb, standard) === tier),
+    );
     const sharePct = (100 * durationSec) / session.durationSec;
     return [
       t(`report:distribution.${tier}`),
