@@ -1,6 +1,7 @@
 import type { Application } from '@/application/application';
 import type { Assessment, TaskSource } from '@/domain/assessment/assessment';
 import type { StandardId } from '@/domain/exposure/standard';
+import { getCurrentIsoTime } from '@/application/current-time';
 
 /** `source` is the id of a sample session, or a typed level in dB(A). */
 type TaskScript = { name: string; durationMin: number; source: string | number };
@@ -60,7 +61,7 @@ export async function addScriptedAssessment(
       source: await loadSource(application, source),
     })),
   );
-  const createdAt = new Date(clock.getEpochMs()).toISOString();
+  const createdAt = getCurrentIsoTime(clock);
   const assessment = { ...script, tasks, createdAt, utcOffsetMin: clock.getUtcOffsetMin() };
   await application.storage.assessments.saveAssessment(assessment);
   application.dataVersion.increment();

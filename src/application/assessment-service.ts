@@ -12,6 +12,7 @@ import type { DataVersion } from './data-version';
 import type { Services } from './ports/services';
 import type { AssessmentRepository } from './ports/storage';
 import type { SessionLibrary } from './sessions/session-library';
+import { getCurrentIsoTime } from '@/application/current-time';
 
 type AssessmentDependencies = {
   repository: AssessmentRepository;
@@ -41,7 +42,7 @@ export function createAssessmentService({
     const assessment = {
       ...setup,
       id: device.generateUuid(),
-      createdAt: new Date(clock.getEpochMs()).toISOString(),
+      createdAt: getCurrentIsoTime(clock),
       utcOffsetMin: clock.getUtcOffsetMin(),
       tasks: [],
     };

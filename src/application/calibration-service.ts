@@ -11,6 +11,7 @@ import { isInRange } from '@/domain/input/decimal';
 import type { Services } from './ports/services';
 import type { CalibrationRepository } from './ports/storage';
 import type { SettingsService } from './settings-service';
+import { getCurrentIsoTime } from '@/application/current-time';
 
 export async function loadCalibrationService(
   repository: CalibrationRepository,
@@ -33,7 +34,7 @@ export async function loadCalibrationService(
       const { min, max } = OFFSET_RANGE_DB;
       throw new RangeError(`offsetDb must be within [${min}, ${max}], received ${input.offsetDb}`);
     }
-    const createdAt = new Date(clock.getEpochMs()).toISOString();
+    const createdAt = getCurrentIsoTime(clock);
     await settings.updateSettings({ calibratedDeviceModel: deviceModel });
     await activateCalibration({ ...input, id: device.generateUuid(), createdAt });
   }

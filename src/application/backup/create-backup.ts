@@ -1,8 +1,8 @@
-import dayjs from 'dayjs';
-
 import type { Application } from '@/application/application';
 import type { ExportResult } from '@/application/export/exporter';
 import type { FileType } from '@/application/ports/export';
+import { getCurrentIsoTime } from '@/application/current-time';
+import { createDatedName } from '@/application/export/file-name';
 
 /** The generic types let every file manager, drive and mail app receive the file. */
 export const BACKUP_FILE_TYPE: FileType = {
@@ -18,16 +18,16 @@ export async function createBackup({
   settings,
   services,
 }: Application): Promise<ExportResult> {
-  const now = dayjs(services.clock.getEpochMs());
+  const lastBackupAt = getCurrentIsoTime(services.clock);
   const result = await exporter.exportFile({
-    name: `Decimark ${now.format('YYYY-MM-DD')}`,
+    name: createDatedName(services.clock),
     qualifier: 'backup',
     fileType: BACKUP_FILE_TYPE,
     write: (file) => storage.writeSnapshot(file.path),
   });
   // The backup exists even if its date cannot be stored.
   if (result === 'completed') {
-    await settings.updateSettings({ lastBackupAt: now.toISOString() }).catch(() => undefined);
+    await settings.updateSettings({ lastBackupAt }).catch(() => undefined);
   }
   return result;
 }

@@ -1,5 +1,8 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
+import type { Clock } from '@/application/ports/device';
+import { getSiteTime } from '@/domain/site-time';
+
 const MAX_FILE_NAME_BYTES = 255;
 const DEFAULT_BASE_NAME = 'Decimark';
 
@@ -38,4 +41,10 @@ export function createFileName(name: string, suffix: string): string {
     .replace(DEVICE_NAME, '$1_');
   const baseName = truncateToBytes(safeName, MAX_FILE_NAME_BYTES - countBytes(suffix));
   return (baseName.replace(/[ .]+$/, '') || DEFAULT_BASE_NAME) + suffix;
+}
+
+/** "Decimark 2027-01-08", for a file that is not about one record. */
+export function createDatedName(clock: Clock): string {
+  const date = getSiteTime(clock.getEpochMs(), clock.getUtcOffsetMin()).format('YYYY-MM-DD');
+  return `${DEFAULT_BASE_NAME} ${date}`;
 }

@@ -11,15 +11,14 @@ import pl from 'dayjs/locale/pl';
 import ptBr from 'dayjs/locale/pt-br';
 import zhCn from 'dayjs/locale/zh-cn';
 import localizedFormat from 'dayjs/plugin/localizedFormat';
-import utc from 'dayjs/plugin/utc';
 
 import type { Clock } from '@/application/ports/device';
 import type { Language } from '@/domain/language';
 
 import type { Translate } from './create-i18n';
+import { getSiteTime } from '@/domain/site-time';
 
 dayjs.extend(localizedFormat);
-dayjs.extend(utc);
 
 /** dayjs has no localized pattern for a weekday and date without the year. */
 const CALENDARS: Record<Language, { locale: ILocale; dayPattern: string }> = {
@@ -40,15 +39,13 @@ const CALENDARS: Record<Language, { locale: ILocale; dayPattern: string }> = {
 export function createDateFormatter(language: Language, t: Translate) {
   const { locale, dayPattern } = CALENDARS[language];
 
-  // Shifts in UTC mode: dayjs's utcOffset() reads values up to 16 as hours and is off by an hour
-  // around the device's own daylight saving transitions.
-  function getSiteTime(epochMs: number, utcOffsetMin: number) {
-    return dayjs.utc(epochMs).add(utcOffsetMin, 'minute').locale(locale);
+  function getLocalizedTime(epochMs: number, utcOffsetMin: number) {
+    return getSiteTime(epochMs, utcOffsetMin).locale(locale);
   }
 
   function createPatternFormatter(pattern: string) {
     return (epochMs: number, utcOffsetMin: number) =>
-      getSiteTime(epochMs, utcOffsetMin).format(pattern);
+      getLocalizedTime(epochMs, utcOffsetMin).format(pattern);
   }
 
   /** Today, Yesterday, Friday 8 January; 8 January 2026 in another year than the clock's. */
@@ -57,8 +54,8 @@ export function createDateFormatter(language: Language, t: Translate) {
     utcOffsetMin: number,
     clock: Pick<Clock, 'getEpochMs' | 'getUtcOffsetMin'>,
   ): string {
-    const siteTime = getSiteTime(epochMs, utcOffsetMin);
-    const now = getSiteTime(clock.getEpochMs(), clock.getUtcOffsetMin());
+    const siteTime = getLocalizedTime(epochMs, utcOffsetMin);
+    const now = getLocalizedTime(clock.getEpochMs(), clock.getUtcOffsetMin());
     if (siteTime.isSame(now, 'day')) return t('today');
     if (siteTime.isSame(now.subtract(1, 'day'), 'day')) return t('yesterday');
     const heading = siteTime.format(siteTime.year() === now.year() ? dayPattern : 'LL');
@@ -68,7 +65,7 @@ export function createDateFormatter(language: Language, t: Translate) {
   /** UTC, UTC+05:30, UTC−03:00. */
   function formatUtcOffset(utcOffsetMin: number): string {
     if (utcOffsetMin === 0) return 'UTC';
-    const magnitude = getSiteTime(0, Math.abs(utcOffsetMin)).format('HH:mm');
+    const magnitude = getLocalizedTime(0, Math.abs(utcOffsetMin)).format('HH:mm');
     return `UTC${utcOffsetMin > 0 ? '+' : '\u2212'}${magnitude}`;
   }
 

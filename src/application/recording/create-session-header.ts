@@ -2,6 +2,7 @@ import type { Services } from '@/application/ports/services';
 import type { Calibration } from '@/domain/calibration/calibration';
 import type { SessionHeader, SessionSetup } from '@/domain/session/session';
 import type { Settings } from '@/domain/settings';
+import { getCurrentIsoTime } from '@/application/current-time';
 
 /** Copies everything that a session's results and report depend on. */
 export function createSessionHeader(
@@ -24,7 +25,7 @@ export function createSessionHeader(
     calibrationOffsetDb: calibration?.offsetDb ?? 0,
     calibratedAt: calibration?.createdAt ?? null,
     referenceMeter: calibration?.referenceMeter ?? null,
-    startedAt: new Date(clock.getEpochMs()).toISOString(),
+    startedAt: getCurrentIsoTime(clock),
     utcOffsetMin: clock.getUtcOffsetMin(),
   };
 }

@@ -1,11 +1,8 @@
-import dayjs from 'dayjs';
-import utc from 'dayjs/plugin/utc';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 import { MAX_NAME_LENGTH } from '@/domain/input/field-schemas';
 import { cleanText, isTextWithinLength, truncateText } from '@/domain/input/text';
-
-dayjs.extend(utc);
+import { getSiteTime } from '@/domain/site-time';
 
 const SEPARATOR = ' – ';
 const TIMESTAMP_SUFFIX_PATTERN = / – \d{4}-\d{2}-\d{2} \d{2}:\d{2}$/;
@@ -27,7 +24,7 @@ export function createAutoName(
   { modeLabel, fallbackSubject, epochMs, utcOffsetMin }: AutoNameOptions,
 ): string {
   const subject = cleanText(site) || cleanText(room) || cleanText(machine) || fallbackSubject;
-  const timestamp = dayjs.utc(epochMs).add(utcOffsetMin, 'minute').format('YYYY-MM-DD HH:mm');
+  const timestamp = getSiteTime(epochMs, utcOffsetMin).format('YYYY-MM-DD HH:mm');
   const joinParts = (text: string) => [modeLabel, text, timestamp].join(SEPARATOR);
 
   const maxSubjectLength = MAX_NAME_LENGTH - countGraphemes(joinParts(''));

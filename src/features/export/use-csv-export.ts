@@ -2,10 +2,10 @@ import type { SessionFilter } from '@/application/ports/storage';
 import type { Session } from '@/domain/session/session';
 import { useApplication } from '@/features/common/application-context';
 
-import { formatIsoTime } from './csv';
 import { loadRegisterCsv } from './register-csv';
 import { loadEventsCsv, loadSamplesCsv } from './session-csv';
 import { useExport } from './use-export';
+import { createDatedName } from '@/application/export/file-name';
 
 /** The three CSV exports, each with the progress and failure dialogs of `useExport`. */
 export function useCsvExport() {
@@ -17,9 +17,8 @@ export function useCsvExport() {
   }
 
   function exportRegister(filter: SessionFilter) {
-    const { getEpochMs, getUtcOffsetMin } = services.clock;
-    const date = formatIsoTime(getEpochMs(), getUtcOffsetMin()).slice(0, 10);
-    return runCsvExport(`Decimark ${date}`, 'register', () => loadRegisterCsv(library, filter));
+    const name = createDatedName(services.clock);
+    return runCsvExport(name, 'register', () => loadRegisterCsv(library, filter));
   }
 
   return {
