@@ -70,7 +70,7 @@ it('recovers a recording that a crash interrupted', async () => {
 
   const { application } = await app.restartApp();
 
-  expect(await application.library.listSessions({}, { offset: 0, limit: 5 })).toMatchObject([
+  expect(await application.library.listSessions({})).toMatchObject([
     { durationSec: 60, leqDb: 88, wasRecovered: true },
     { durationSec: 60, leqDb: 70, wasRecovered: false },
   ]);

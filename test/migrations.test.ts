@@ -12,7 +12,6 @@ import { createTemporaryDirectory, openTestApplication } from '@test/support/ope
 const FIXTURE_DIRECTORY = path.join(__dirname, 'fixtures');
 const FIXTURE_NAMES = readdirSync(FIXTURE_DIRECTORY).filter((name) => name.endsWith('.sqlite'));
 const CURRENT_FIXTURE_NAME = `schema-v${MIGRATIONS.length}.sqlite`;
-const FIRST_PAGE = { offset: 0, limit: 50 };
 
 function installFixture(fixtureName) {
   const directory = createTemporaryDirectory();
@@ -22,7 +21,7 @@ function installFixture(fixtureName) {
 }
 
 async function expectFixtureSessions({ library }) {
-  const sessions = await library.listSessions({}, FIRST_PAGE);
+  const sessions = await library.listSessions({});
   expect(sessions).toMatchObject([
     { name: 'Grinder', site: 'São Paulo', durationSec: 30, twaDb: 92.1, verdict: 'overLimit' },
     { name: 'Office', durationSec: 12, leqDb: 45, verdict: 'ok' },

@@ -66,7 +66,7 @@ export async function replayFile(options: ReplayOptions) {
     await application.writer.flush();
   }
 
-  const [session] = await application.library.listSessions({}, { offset: 0, limit: 1 });
+  const [session] = await application.library.listSessions({});
   if (session === undefined) throw new Error('the input must last at least 1 s');
   return { application, session };
 }

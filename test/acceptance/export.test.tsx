@@ -45,7 +45,7 @@ it('check 10: the CSV has the automatic name, a header row and one row per event
   await press(/^Events.*One row per event/);
 
   const { library } = app.application;
-  const [session] = await library.listSessions({}, { offset: 0, limit: 1 });
+  const [session] = await library.listSessions({});
   const events = await library.listEvents(session.id, EVENT_TYPES);
   const [file] = app.services.exportState.sharedFiles;
   expect(session.name).toMatch(/^HVAC – Plant B/);

@@ -31,5 +31,5 @@ it('check 2: explains a denied microphone and stores nothing', async () => {
   // A sample's foreign key requires a session row.
   const { sessions } = app.application.storage;
   expect(await sessions.listOpenSessions()).toEqual([]);
-  expect(await sessions.listSessions({}, { offset: 0, limit: 1 })).toEqual([]);
+  expect(await sessions.listSessions({})).toEqual([]);
 });

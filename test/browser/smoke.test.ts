@@ -36,7 +36,7 @@ it('goes from first launch to a saved inspection and through a reload, without e
   await verdictHeading.waitFor();
 
   const sessions = await page.evaluate(() =>
-    window.decimark.getApplication().library.listSessions({}, { offset: 0, limit: 5 }),
+    window.decimark.getApplication().library.listSessions({}),
   );
   expect(sessions).toMatchObject([{ site: 'Plant B', leqDb: 95, wasRecovered: false }]);
   expect(app.consoleErrors).toEqual([]);

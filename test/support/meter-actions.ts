@@ -23,7 +23,7 @@ export async function backgroundAndForegroundApp({ services }: RenderedApp): Pro
 
 /** Completed sessions, newest first. */
 export function listSavedSessions({ application }: RenderedApp) {
-  return application.storage.sessions.listSessions({}, { offset: 0, limit: 10 });
+  return application.storage.sessions.listSessions({});
 }
 
 /** The stored events of the newest completed session. */

@@ -12,8 +12,6 @@ import { createTemporaryDirectory, openTestApplication } from '@test/support/ope
 
 import { createBackup } from './create-backup';
 
-const FIRST_PAGE = { offset: 0, limit: 50 };
-
 let source;
 let target;
 let backupPath;
@@ -72,7 +70,7 @@ describe('a restore', () => {
       recordCounts: { sessions: 2, assessments: 1 },
       latestSession: { startedAt: '2027-01-08T12:15:00.000Z', utcOffsetMin: -180 },
     });
-    expect(await target.library.listSessions({}, FIRST_PAGE)).toEqual([]);
+    expect(await target.library.listSessions({})).toEqual([]);
   });
 
   test('copies every table except the calibrations to a new phone', async () => {
@@ -97,16 +95,13 @@ describe('a restore', () => {
 
   test('keeps an edit and brings back a deleted session', async () => {
     await restoreBackup();
-    const [edited, deleted] = await target.library.listSessions({}, FIRST_PAGE);
+    const [edited, deleted] = await target.library.listSessions({});
     await target.library.updateMetadata(edited, { name: 'Edited', shiftHours: 8 });
     await target.library.deleteSession(deleted.id);
 
     await restoreBackup();
 
-    expect(await target.library.listSessions({}, FIRST_PAGE)).toMatchObject([
-      { name: 'Edited' },
-      deleted,
-    ]);
+    expect(await target.library.listSessions({})).toMatchObject([{ name: 'Edited' }, deleted]);
   });
 
   test('keeps the calibration and the device reference of this phone', async () => {

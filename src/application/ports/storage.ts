@@ -33,7 +33,7 @@ export type SessionRepository = {
   /** Null unless the session exists and is completed. */
   findSession: (sessionId: string) => Promise<Session | null>;
   /** Completed sessions, newest first. */
-  listSessions: (filter: SessionFilter, page: Page) => Promise<Session[]>;
+  listSessions: (filter: SessionFilter, page?: Page) => Promise<Session[]>;
   listOpenSessions: () => Promise<OpenSession[]>;
   /** Distinct values from the latest sessions, most recently used first. */
   listRecentValues: (field: 'site' | 'client', limit: number) => Promise<string[]>;

@@ -243,8 +243,6 @@ describe('stop', () => {
     app.feedLevel(80, 43_300);
     await vi.waitFor(() => expect(getNoticeTypes()).toEqual(['maxDuration']), { timeout: 60_000 });
 
-    expect(await app.library.listSessions({}, { offset: 0, limit: 5 })).toMatchObject([
-      { durationSec: 43_200 },
-    ]);
+    expect(await app.library.listSessions({})).toMatchObject([{ durationSec: 43_200 }]);
   });
 });

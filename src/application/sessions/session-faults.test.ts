@@ -4,8 +4,6 @@ import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { StorageError } from '@/application/ports/storage-error';
 import { EVENT_TYPES } from '@/domain/session/session-event';
 
-const FIRST_PAGE = { offset: 0, limit: 50 };
-
 let directory;
 let app;
 
@@ -60,7 +58,7 @@ describe('a session that was stopped unsaved', () => {
     const session = await recordUnsavedSession();
 
     expect(await app.storage.sessions.findSession(session.id)).toBeNull();
-    expect(await app.library.listSessions({}, FIRST_PAGE)).toEqual([session]);
+    expect(await app.library.listSessions({})).toEqual([session]);
     expect(await app.library.listSamples(session.id)).toHaveLength(15);
     expect(await app.library.countEvents(session.id)).toMatchObject({ breachStart: 1 });
   });
@@ -90,7 +88,7 @@ describe('a session that was stopped unsaved', () => {
 
     await app.writer.flush();
 
-    expect(await app.library.listSessions({}, FIRST_PAGE)).toHaveLength(2);
+    expect(await app.library.listSessions({})).toHaveLength(2);
   });
 
   test('stays deleted when a retry runs during the deletion', async () => {
@@ -99,7 +97,7 @@ describe('a session that was stopped unsaved', () => {
 
     await Promise.all([app.library.deleteSession(session.id), app.writer.flush()]);
 
-    expect(await app.library.listSessions({}, FIRST_PAGE)).toEqual([]);
+    expect(await app.library.listSessions({})).toEqual([]);
     expect(app.writer.store.getState().failure).toBeNull();
   });
 
@@ -115,7 +113,7 @@ describe('a session that was stopped unsaved', () => {
 
     await app.deleteAllData();
 
-    expect(await app.library.listSessions({}, FIRST_PAGE)).toEqual([]);
+    expect(await app.library.listSessions({})).toEqual([]);
   });
 });
 
@@ -126,7 +124,7 @@ describe('the launch after a crash', () => {
 
     const { library } = await openTestApplication(directory);
 
-    expect(await library.listSessions({}, FIRST_PAGE)).toMatchObject([
+    expect(await library.listSessions({})).toMatchObject([
       { durationSec: 20, breachCount: 1, wasRecovered: true },
     ]);
   });

@@ -14,7 +14,7 @@ beforeEach(async () => {
 const addSession = (script) => addScriptedSession(app.application, script);
 const createLevels = (levelDb, durationSec) => expandSegments([{ levelDb, durationSec }]);
 
-async function listNames(filter, page = { offset: 0, limit: 50 }) {
+async function listNames(filter, page) {
   return (await app.library.listSessions(filter, page)).map((session) => session.name);
 }
 

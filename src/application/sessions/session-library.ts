@@ -28,8 +28,9 @@ export function createSessionLibrary({
   const getStorage = (sessionId: string) => getMemoryStorages().get(sessionId) ?? storage;
 
   /** Unsaved sessions precede the first page and do not count towards its limit. */
-  async function listSessions(filter: SessionFilter, page: Page): Promise<Session[]> {
-    const memoryStorages = page.offset === 0 ? [...getMemoryStorages().values()].reverse() : [];
+  async function listSessions(filter: SessionFilter, page?: Page): Promise<Session[]> {
+    const isFirstPage = page === undefined || page.offset === 0;
+    const memoryStorages = isFirstPage ? [...getMemoryStorages().values()].reverse() : [];
     const sessionLists = await Promise.all(
       [...memoryStorages, storage].map(({ sessions }) => sessions.listSessions(filter, page)),
     );

@@ -11,7 +11,6 @@ import type { Session } from '@/domain/session/session';
 import { createCsv, type CsvColumns, type CsvValue, formatIsoTime } from './csv';
 import { createBandColumns } from './session-csv';
 
-const ALL_ROWS = { offset: 0, limit: Number.MAX_SAFE_INTEGER };
 const RATING_BOUND_PREFIXES = { below: '<', above: '>' };
 
 function roundDosePct(dosePct: number): number {
@@ -75,5 +74,5 @@ export async function loadRegisterCsv(
   library: SessionLibrary,
   filter: SessionFilter,
 ): Promise<string> {
-  return createCsv(REGISTER_COLUMNS, await library.listSessions(filter, ALL_ROWS));
+  return createCsv(REGISTER_COLUMNS, await library.listSessions(filter));
 }

@@ -9,7 +9,7 @@ function loadStoredSettings(app: RenderedApp) {
 }
 
 function listSessions(app: RenderedApp) {
-  return app.application.library.listSessions({}, { offset: 0, limit: 5 });
+  return app.application.library.listSessions({});
 }
 
 async function selectOption(rowLabel: RegExp, optionLabel: string | RegExp): Promise<void> {

@@ -13,7 +13,6 @@ import { createLauncher } from './launcher';
 
 const FIXTURE_PATH = 'test/fixtures/schema-v1.sqlite';
 const GARBAGE = 'not a database '.repeat(100);
-const FIRST_PAGE = { offset: 0, limit: 50 };
 
 let directory;
 let databasePath;
@@ -31,8 +30,7 @@ async function startLauncher() {
 }
 
 const readFile = (fileName) => readFileSync(path.join(directory, fileName), 'utf8');
-const listSessions = (launcher) =>
-  getOpenApplication(launcher).library.listSessions({}, FIRST_PAGE);
+const listSessions = (launcher) => getOpenApplication(launcher).library.listSessions({});
 
 test.each([
   ['corrupt', () => writeFileSync(databasePath, GARBAGE)],
@@ -127,6 +125,6 @@ test('a session that the old database could not store moves to the new one', asy
   await launcher.startFresh();
 
   const { storage } = getOpenApplication(launcher);
-  expect(await storage.sessions.listSessions({}, FIRST_PAGE)).toEqual([session]);
+  expect(await storage.sessions.listSessions({})).toEqual([session]);
   expect(await storage.samples.listSamples(session.id)).toHaveLength(20);
 });

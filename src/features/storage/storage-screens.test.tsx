@@ -139,7 +139,7 @@ it('keeps recording through a rendering error, and saves from the error screen',
   await press(t('storage:renderError.stop'));
 
   expect(screen.queryByText(t('storage:renderError.title'))).toBeNull();
-  expect(await app.application.library.listSessions({}, { offset: 0, limit: 5 })).toMatchObject([
+  expect(await app.application.library.listSessions({})).toMatchObject([
     { durationSec: 15, wasRecovered: false },
   ]);
 });
