@@ -13,6 +13,7 @@ export function parseInput<Schema extends z.ZodType>(
   if (result.success) return result.data;
 
   const [issue] = result.error.issues;
+  // `withFieldError` puts a FieldError in the params of every custom issue.
   const cause =
     issue?.code === 'custom'
       ? describeFieldError(issue.params as FieldError, createFormatter('en'))

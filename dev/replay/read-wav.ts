@@ -6,6 +6,7 @@ const FLOAT_SUBFORMAT = 3;
 /** Written by a recorder that streams to a pipe and cannot return to the header. */
 const UNKNOWN_CHUNK_SIZE = 0xffff_ffff;
 
+// wavefile declares `data` and `fmt` as plain objects.
 type WavData = { chunkSize: number; samples: Uint8Array };
 type WavFormat = { numChannels: number; sampleRate: number; subformat: number[] };
 

@@ -67,7 +67,9 @@ export function createRecorder(dependencies: RecorderDependencies) {
     if (recording === null || getPauseSec !== null) return;
     recording.addReading(reading);
     if (recording.getDurationSec() < MAX_SESSION_DURATION_SEC) return;
-    void stop().then((session) => session && notices.addNotice({ type: 'maxDuration', session }));
+    void stop().then((session) => {
+      if (session) notices.addNotice({ type: 'maxDuration', session });
+    });
   }
 
   async function acquireMicrophone(hasOctaveBands: boolean): Promise<AcquireFailure | null> {

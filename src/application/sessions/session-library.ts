@@ -35,8 +35,11 @@ export function createSessionLibrary({
       [...memoryStorages, storage].map(({ sessions }) => sessions.listSessions(filter, page)),
     );
     // A retry that fails part of the way leaves the sessions before the failure in both places.
-    const seenIds = new Set<string>();
-    return sessionLists.flat().filter(({ id }) => !seenIds.has(id) && seenIds.add(id));
+    const sessionsById = new Map<string, Session>();
+    for (const session of sessionLists.flat()) {
+      if (!sessionsById.has(session.id)) sessionsById.set(session.id, session);
+    }
+    return [...sessionsById.values()];
   }
 
   /**

@@ -62,7 +62,9 @@ export function createUnsavedSessions(
     return changesList;
   }
 
-  writer.store.subscribe(({ failure }) => failure === null && removeAllSessions());
+  writer.store.subscribe(({ failure }) => {
+    if (failure === null) removeAllSessions();
+  });
 
   return { store, addSession, removeSession, takeSessions };
 }

@@ -27,6 +27,7 @@ export function createDecimator(maxBlockLength: number): (block: Float32Array) =
     const sampleCount = block.length;
 
     for (let index = 0; index < sampleCount; index += 1) {
+      // `index` is in range, and a check for undefined would run for every sample.
       const sample = block[index] as number;
       if (isEven) {
         const mid = evenFirst * (sample - evenMid) + evenIn;

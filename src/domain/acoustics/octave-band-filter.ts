@@ -50,6 +50,7 @@ export function createOctaveBandFilter(
     const sampleCount = block.length;
 
     for (let index = 0; index < sampleCount; index += 1) {
+      // `index` is in range, and a check for undefined would run for every sample.
       const sample = block[index] as number;
 
       const lower = sample - lower1;

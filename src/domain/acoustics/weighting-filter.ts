@@ -12,8 +12,9 @@ export type WeightedBlock = {
 /**
  * Returns a function that applies A and C weighting to consecutive blocks.
  *
- * The three transposed direct form II biquads share one loop and keep their state in local variables, because
- * Hermes interprets bytecode: a pass or a call per biquad doubles the cost (`npm run bench`).
+ * The three transposed direct form II biquads share one loop and keep their state in local
+ * variables, because Hermes interprets bytecode: a pass or a call per biquad doubles the cost
+ * (`npm run bench`).
  */
 export function createWeightingFilter(
   sampleRateHz: number,
@@ -33,6 +34,7 @@ export function createWeightingFilter(
     const sampleCount = block.length;
 
     for (let index = 0; index < sampleCount; index += 1) {
+      // `index` is in range, and a check for undefined would run for every sample.
       const sample = block[index] as number;
 
       const high = sample + high1;

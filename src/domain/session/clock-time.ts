@@ -19,8 +19,10 @@ export function createSessionClock(
 ): SessionClock {
   const startEpochMs = Date.parse(session.startedAt);
   const pauses = events.filter(({ type }) => type === 'pause').sort((a, b) => a.startT - b.startT);
-  let totalPausedSec = 0;
-  const cumulativePausedSec = pauses.map(({ pauseSec }) => (totalPausedSec += pauseSec ?? 0));
+  const cumulativePausedSec: number[] = [];
+  for (const { pauseSec } of pauses) {
+    cumulativePausedSec.push((cumulativePausedSec.at(-1) ?? 0) + (pauseSec ?? 0));
+  }
 
   /** A binary search, because an export maps every sample of a session. */
   function countPausesUpTo(t: number): number {
