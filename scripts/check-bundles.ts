@@ -4,13 +4,13 @@ import { readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { after, before, it } from 'node:test';
 
-import { PROJECT_ROOT, runExpoCli } from './expo-cli';
+import { REPOSITORY_DIRECTORY, runExpoCli } from '@dev/expo-cli';
 
 type Platform = 'android' | 'ios';
 
 const PLATFORMS: Platform[] = ['android', 'ios'];
 const MAX_ANDROID_BYTECODE_BYTES = 6_500_000;
-const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'dist/bundle-check');
+const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'dist/bundle-check');
 
 function resolveBytecodePath(platform: Platform): string {
   const metadata = JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, 'metadata.json'), 'utf8'));
@@ -22,12 +22,16 @@ function listSourcePaths(platform: Platform): string[] {
   return JSON.parse(readFileSync(`${resolveBytecodePath(platform)}.map`, 'utf8')).sources;
 }
 
-before(() => {
+before(async () => {
   const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  runExpoCli(
-    ['export', ...platformArguments, '--source-maps', 'true', '--output-dir', OUTPUT_DIRECTORY],
-    PROJECT_ROOT,
-  );
+  await runExpoCli([
+    'export',
+    ...platformArguments,
+    '--source-maps',
+    'true',
+    '--output-dir',
+    OUTPUT_DIRECTORY,
+  ]);
 });
 
 after(() => rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true }));

@@ -18,7 +18,7 @@ import { AndroidConfig } from 'expo/config-plugins';
 
 import { LANGUAGES } from '@/domain/language';
 
-import { PROJECT_ROOT, runExpoCli } from './expo-cli';
+import { REPOSITORY_DIRECTORY, runExpoCli } from '@dev/expo-cli';
 
 const BUNDLE_IDENTIFIER = 'app.decimark.meter';
 const INTERNET = 'android.permission.INTERNET';
@@ -39,7 +39,7 @@ const resolveManifest = (sourceSet: string) =>
   resolveOutput(`android/app/src/${sourceSet}/AndroidManifest.xml`);
 
 function listLibraryManifests(): string[] {
-  const modulesDirectory = path.join(PROJECT_ROOT, 'node_modules');
+  const modulesDirectory = path.join(REPOSITORY_DIRECTORY, 'node_modules');
   return readdirSync(modulesDirectory)
     .flatMap((name) =>
       name.startsWith('@')
@@ -77,13 +77,17 @@ async function readApplication() {
   return AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
 }
 
-before(() => {
+before(async () => {
   for (const name of ['app.json', 'package.json', 'assets', 'plugins']) {
-    cpSync(path.join(PROJECT_ROOT, name), resolveOutput(name), { recursive: true });
+    cpSync(path.join(REPOSITORY_DIRECTORY, name), resolveOutput(name), { recursive: true });
   }
-  symlinkSync(path.join(PROJECT_ROOT, 'node_modules'), resolveOutput('node_modules'), 'junction');
-  const templatePath = path.join(PROJECT_ROOT, 'node_modules/expo/template.tgz');
-  runExpoCli(['prebuild', '--no-install', '--template', templatePath], outputDirectory);
+  symlinkSync(
+    path.join(REPOSITORY_DIRECTORY, 'node_modules'),
+    resolveOutput('node_modules'),
+    'junction',
+  );
+  const templatePath = path.join(REPOSITORY_DIRECTORY, 'node_modules/expo/template.tgz');
+  await runExpoCli(['prebuild', '--no-install', '--template', templatePath], outputDirectory);
 });
 
 after(() => rmSync(outputDirectory, { recursive: true }));

@@ -1,12 +1,10 @@
-import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { createReadStream, statSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
-import { promisify } from 'node:util';
+import { REPOSITORY_DIRECTORY, runExpoCli } from '@dev/expo-cli';
 
-export const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../..');
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'dev/dist');
 
 const CONTENT_TYPES: Record<string, string> = {
@@ -18,15 +16,7 @@ const CONTENT_TYPES: Record<string, string> = {
 
 /** Exports the development entry point for the browser into dev/dist. */
 export async function exportWebBuild(): Promise<void> {
-  const cliPath = path.join(REPOSITORY_DIRECTORY, 'node_modules/expo/bin/cli');
-  await promisify(execFile)(
-    process.execPath,
-    [cliPath, 'export', '--platform', 'web', '--no-minify', '--output-dir', 'dist', 'dev'],
-    {
-      cwd: REPOSITORY_DIRECTORY,
-      env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    },
-  );
+  await runExpoCli(['export', '--platform', 'web', '--no-minify', '--output-dir', 'dist', 'dev']);
 }
 
 /** A path without a file is a route of the single-page app. */
