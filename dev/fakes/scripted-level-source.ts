@@ -17,6 +17,8 @@ export type ScriptedLevel = {
 
 export type Segment = ScriptedLevel & { durationSec: number };
 
+export const READING_INTERVAL_MS = 1000 / READINGS_PER_SECOND;
+
 /** Band levels of typical ventilation noise, relative to its A-weighted level. */
 const VENTILATION_SPECTRUM_DB = [10, 6, 2, -2, -6, -10, -15, -21];
 

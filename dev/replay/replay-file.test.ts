@@ -7,6 +7,7 @@ import { WaveFile } from 'wavefile';
 
 import { replayFile } from './replay-file';
 import { parseReplayOptions } from './replay-options';
+import { createTone } from '@test/support/pcm-signals';
 
 async function replayContent(fileName, content, args = []) {
   const filePath = path.join(createTemporaryDirectory(), fileName);
@@ -16,10 +17,12 @@ async function replayContent(fileName, content, args = []) {
 
 /** Two seconds of a 1 kHz tone at -10 dBFS in the last channel. */
 function createToneWav(bitDepth, channelCount = 1) {
-  const tone = Array.from(
-    { length: 96_000 },
-    (_, index) => Math.SQRT2 * 10 ** -0.5 * Math.sin((2 * Math.PI * index) / 48),
-  );
+  const tone = createTone({
+    frequencyHz: 1000,
+    sampleRateHz: 48_000,
+    durationSec: 2,
+    levelDbfs: -10,
+  });
   const wav = new WaveFile();
   wav.fromScratch(channelCount, 48_000, '32f', [
     ...Array(channelCount - 1).fill(tone.map(() => 0)),

@@ -7,7 +7,6 @@ import { openApplication } from '@/application/application';
 import { createFormatter } from '@/application/localization/formatter';
 import type { PrintDocument } from '@/application/ports/export';
 import type { Language } from '@/domain/language';
-import type { ProtectorCheck } from '@/domain/protector/protector-check';
 import { renderAssessmentReport } from '@/features/assessment/assessment-report';
 import { loadAssessmentReport } from '@/features/assessment/load-assessment-report';
 import { renderComparisonReport } from '@/features/compare/comparison-report';
@@ -22,6 +21,7 @@ import { addScriptedSession } from '@dev/sample-data/add-scripted-session';
 import { createExtremeScript } from '@dev/sample-data/extreme-session';
 import { loadSampleAssessments } from '@dev/sample-data/sample-assessments';
 import { loadSampleSessions } from '@dev/sample-data/sample-sessions';
+import { createProtectorCheck } from '@dev/fakes/protector-check';
 
 const SESSION_IDS = ['grinder', 'office', 'overload', 'short', 'extreme'];
 const ASSESSMENT_IDS = ['welder', 'technician', 'carpenter'];
@@ -30,14 +30,7 @@ const COMPARISONS = {
   'compare-bands': 'office,office-plant-off',
   'compare-four': 'grinder,overload,short,extreme',
 };
-const PROTECTOR_CHECK: ProtectorCheck = {
-  protectorName: 'Helmet-mounted earmuffs',
-  method: 'oshaField',
-  ratingDb: 25,
-  protectorType: 'earmuffs',
-  typedLceqDb: null,
-  typedLeqDb: null,
-};
+const PROTECTOR_CHECK = createProtectorCheck({ protectorName: 'Helmet-mounted earmuffs' });
 const PAPERS = { a4: A4_PAPER, letter: LETTER_PAPER };
 
 /** Writes `report-<name>-<paper>.pdf` for the sample data that stresses the layout. */

@@ -7,13 +7,15 @@ import { createSystemClock } from '@/infrastructure/device/system-clock';
 import { createFakeDevice } from '@dev/fakes/fake-device';
 import { createFaultySqlDriver } from '@dev/fakes/faulty-sql-driver';
 import { SCENARIOS } from '@dev/fakes/scenarios';
-import { createScriptedLevelSource, type ScriptedLevel } from '@dev/fakes/scripted-level-source';
+import {
+  createScriptedLevelSource,
+  READING_INTERVAL_MS,
+  type ScriptedLevel,
+} from '@dev/fakes/scripted-level-source';
 
 import { createBrowserExportServices } from './browser-export-services';
 import { createBrowserSqlDriver } from './browser-sql-driver';
 import { openComputerMicrophone } from './computer-microphone';
-
-const READING_INTERVAL_MS = 1000 / READINGS_PER_SECOND;
 
 /** A scenario, a constant level, or the computer's microphone. */
 export type SimulatedInput = keyof typeof SCENARIOS | ScriptedLevel | 'microphone';

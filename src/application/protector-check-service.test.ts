@@ -1,17 +1,10 @@
 import { expect, it } from 'vitest';
 
-import type { ProtectorCheck } from '@/domain/protector/protector-check';
 import { addScriptedSession } from '@dev/sample-data/add-scripted-session';
 import { createTemporaryDirectory, openTestApplication } from '@test/support/open-test-application';
+import { createProtectorCheck } from '@dev/fakes/protector-check';
 
-const CHECK: ProtectorCheck = {
-  protectorName: 'Yellow earmuffs',
-  method: 'oshaField',
-  ratingDb: 25,
-  protectorType: 'earmuffs',
-  typedLceqDb: null,
-  typedLeqDb: null,
-};
+const CHECK = createProtectorCheck({ protectorName: 'Yellow earmuffs' });
 
 async function openWithOwners() {
   const { application } = await openTestApplication();

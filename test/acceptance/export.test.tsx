@@ -6,6 +6,7 @@ import { EVENT_TYPES } from '@/domain/session/session-event';
 import { fill, press } from '@test/support/interactions';
 import { parseCsv } from '@test/support/parse-csv';
 import { renderApp, type RenderedApp } from '@test/support/render-app';
+import { stopRecording } from '@test/support/meter-actions';
 
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 
@@ -34,8 +35,7 @@ async function recordSession(app: RenderedApp): Promise<void> {
   await press('Start');
   await app.feed(95, 12);
   await app.feed(70, 5);
-  await press('Stop');
-  await press('Stop and save');
+  await stopRecording();
 }
 
 it('check 10: the CSV has the automatic name, a header row and one row per event', async () => {

@@ -12,13 +12,16 @@ import { AppShell } from '@/features/shell/app-shell';
 import { createLauncher } from '@/features/shell/launcher';
 import { FakeReportViewer } from '@dev/fakes/fake-report-viewer';
 import { createNodeServices, type NodeServices } from '@dev/fakes/node-services';
-import type { ScriptedLevel, Segment } from '@dev/fakes/scripted-level-source';
+import {
+  READING_INTERVAL_MS,
+  type ScriptedLevel,
+  type Segment,
+} from '@dev/fakes/scripted-level-source';
 import { createSessionSetup } from '@dev/fakes/session-setup';
 import { getOpenApplication } from '@dev/simulator/get-open-application';
 
 import { advanceTimers, runAction } from './interactions';
 
-const READING_INTERVAL_MS = 1000 / READINGS_PER_SECOND;
 const VIEWS = { ReportViewer: FakeReportViewer };
 
 type LaunchOptions = {
