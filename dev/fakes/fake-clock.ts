@@ -1,6 +1,6 @@
 import type { Clock } from '@/application/ports/device';
 
-export type FakeClock = Clock & {
+type FakeClock = Clock & {
   advanceBy: (durationMs: number) => void;
   /** Changes the wall clock alone, as a user does in the system settings. */
   setEpochMs: (epochMs: number) => void;

@@ -1,6 +1,6 @@
 import type { AppVisibility, Device, DeviceLocale } from '@/application/ports/device';
 
-export type FakeDevice = Device & {
+type FakeDevice = Device & {
   state: {
     locale: DeviceLocale;
     isKeptAwake: boolean;

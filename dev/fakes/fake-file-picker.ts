@@ -4,7 +4,7 @@ import { pathToFileURL } from 'node:url';
 
 import type { FilePicker, PickedFile } from '@/application/ports/backup';
 
-export type FakeFilePicker = FilePicker & {
+type FakeFilePicker = FilePicker & {
   /** Sets the file that the user picks from now on. Until then the user cancels. */
   selectFile: (filePath: string, overrides?: Partial<PickedFile>) => void;
 };

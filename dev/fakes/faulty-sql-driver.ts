@@ -1,6 +1,6 @@
 import { MEMORY_FILE_NAME, type SqlDriver } from '@/infrastructure/database/sql-driver';
 
-export type FaultySqlDriver = SqlDriver & {
+type FaultySqlDriver = SqlDriver & {
   /** While true, every transaction on a file fails at COMMIT, as it does on a full disk. */
   setWritesFailing: (isFailing: boolean) => void;
 };

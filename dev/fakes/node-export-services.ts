@@ -11,9 +11,9 @@ import type {
 } from '@/application/ports/export';
 import { StorageError } from '@/application/ports/storage-error';
 
-export type ExportFault = 'storageFull' | 'writeError' | 'printHang' | 'shareError';
+type ExportFault = 'storageFull' | 'writeError' | 'printHang' | 'shareError';
 
-export type SharedFile = { fileName: string; path: string; fileType: FileType; content: Buffer };
+type SharedFile = { fileName: string; path: string; fileType: FileType; content: Buffer };
 
 /** Real files in `exportDirectory`, a printer that writes the HTML as it is, and a recording sheet. */
 export function createNodeExportServices(exportDirectory: string) {

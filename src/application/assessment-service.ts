@@ -21,7 +21,7 @@ type AssessmentDependencies = {
   services: Services;
 };
 
-export type AssessmentSetup = Pick<Assessment, 'name' | 'standardId'>;
+type AssessmentSetup = Pick<Assessment, 'name' | 'standardId'>;
 
 /** Reads and changes daily exposure assessments. A failed write rejects and changes nothing. */
 export function createAssessmentService({

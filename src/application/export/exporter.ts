@@ -20,7 +20,7 @@ export type ExportFailure = 'storageFull' | 'corrupt' | 'timeout' | 'writeFailed
 /** `completed` includes a cancelled share, which no platform reports. `busy` changed nothing. */
 export type ExportResult = 'completed' | 'busy' | ExportFailure;
 
-export type ExportRequest = {
+type ExportRequest = {
   /** Any text. It becomes the file name. */
   name: string;
   /** A fixed word that tells apart several files with one `name`. */

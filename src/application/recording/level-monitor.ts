@@ -6,7 +6,7 @@ import { createLiveStore, createMeasurement, type MeasurementRules } from './mea
 import type { Interruption, Microphone, MicrophoneClient } from './microphone';
 import type { Recorder } from './recorder';
 
-export type LevelMonitorState = {
+type LevelMonitorState = {
   isRunning: boolean;
   /** Why the monitor stopped or could not start. */
   failure: MicrophoneFailure | Interruption | null;

@@ -28,12 +28,12 @@ import { createRecording, type Recording } from './recording';
 
 export type PauseReason = 'user' | Interruption;
 
-export type RecorderState = {
+type RecorderState = {
   session: OpenSession | null;
   pauseReason: PauseReason | null;
 };
 
-export type StartFailure = MicrophoneFailure | 'alreadyRecording';
+type StartFailure = MicrophoneFailure | 'alreadyRecording';
 
 type RecorderDependencies = {
   services: Services;

@@ -6,7 +6,7 @@ import {
 } from './biquad';
 
 /** C is `cHighPass` followed by `lowPass`. A is C followed by `aHighPass`. */
-export type WeightingCoefficients = {
+type WeightingCoefficients = {
   /** Each high-pass section has the numerator (1 − z⁻¹)². */
   cHighPass: BiquadPoles;
   aHighPass: BiquadPoles;

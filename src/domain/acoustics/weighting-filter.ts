@@ -1,7 +1,7 @@
 import { designWeighting } from './weighting-coefficients';
 
 /** Energies are squared amplitudes, with PCM samples in [-1, 1]. */
-export type WeightedBlock = {
+type WeightedBlock = {
   aMeanEnergy: number;
   cMeanEnergy: number;
   cPeakEnergy: number;

@@ -18,7 +18,7 @@ export type DurationLimit =
   | { type: 'maxDuration'; durationSec: number };
 
 /** Its durations are not rounded. Round them down for display. */
-export type PriorityTask = {
+type PriorityTask = {
   exposure: TaskExposure;
   limit: DurationLimit;
   /** Null when the verdict is `ok` already, or when no duration makes it `ok`. */

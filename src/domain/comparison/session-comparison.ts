@@ -11,7 +11,7 @@ const LEVEL_CAVEATS = ['calibration', 'device', 'overload', 'tooShort'] as const
 /** These leave the levels comparable, but not the dose, TWA and verdict. */
 const RULE_CAVEATS = ['standard', 'doseThreshold', 'shiftHours'] as const;
 
-export type ComparisonCaveat = (typeof LEVEL_CAVEATS | typeof RULE_CAVEATS)[number];
+type ComparisonCaveat = (typeof LEVEL_CAVEATS | typeof RULE_CAVEATS)[number];
 
 function hasCaveat(caveat: ComparisonCaveat, sessions: readonly Session[]): boolean {
   const hasDifferentValues = (property: keyof Session) =>
@@ -46,7 +46,7 @@ export function sortChronologically(sessions: readonly Session[]): Session[] {
   return [...sessions].sort((a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt));
 }
 
-export type LeqChange = {
+type LeqChange = {
   /** After minus before: negative when it became quieter. */
   changeDb: number;
   isClear: boolean;

@@ -4,7 +4,7 @@ import { decideVerdict, type ExposureLevels, type Verdict } from './verdict';
 
 export const MIN_TWA_DURATION_SEC = 10;
 
-export type MeasuredExposure = Omit<ExposureLevels, 'twaDb'> & {
+type MeasuredExposure = Omit<ExposureLevels, 'twaDb'> & {
   durationSec: number;
   /** Dose accumulated in `durationSec`, not projected to the shift. */
   dosePct: number;

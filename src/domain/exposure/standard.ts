@@ -4,7 +4,7 @@ export const STANDARD_IDS = ['osha', 'niosh', 'eu', 'nr15', 'kosha'] as const;
 export type StandardId = (typeof STANDARD_IDS)[number];
 
 export const DOSE_THRESHOLDS = ['published', 'actionLevel'] as const;
-export type DoseThreshold = (typeof DOSE_THRESHOLDS)[number];
+type DoseThreshold = (typeof DOSE_THRESHOLDS)[number];
 
 export type Standard = {
   id: StandardId;

@@ -36,7 +36,7 @@ const VERDICT_BY_REASON: Record<VerdictReason, Verdict> = {
 };
 
 /** A phone cannot separate a TWA this close under the action level from one that reaches it. */
-export const FOLLOW_UP_MARGIN_DB = 3;
+const FOLLOW_UP_MARGIN_DB = 3;
 
 function isAbove(levelDb: number | null, boundDb: number | null): boolean {
   return levelDb !== null && boundDb !== null && levelDb > boundDb;

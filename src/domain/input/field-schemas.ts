@@ -5,7 +5,7 @@ import { cleanText, isTextWithinLength } from './text';
 import { roundDb } from '@/domain/acoustics/decibels';
 
 export const MAX_NAME_LENGTH = 80;
-export const MAX_TEXT_LENGTH = 200;
+const MAX_TEXT_LENGTH = 200;
 
 /** Why a form field was rejected, with the values that its message needs. */
 export type FieldError =
@@ -14,7 +14,7 @@ export type FieldError =
   | { code: 'tooLong'; maxLength: number }
   | ({ code: 'outOfRange' } & NumberRange);
 
-export type FormResult<Values> =
+type FormResult<Values> =
   | { isValid: true; values: Values }
   | { isValid: false; errors: Partial<Record<keyof Values, FieldError>> };
 

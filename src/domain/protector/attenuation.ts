@@ -2,7 +2,7 @@ import type { StandardId } from '@/domain/exposure/standard';
 import type { NumberRange } from '@/domain/input/decimal';
 
 export const RATING_SCALES = ['NRR', 'SNR', 'NRRsf'] as const;
-export type RatingScale = (typeof RATING_SCALES)[number];
+type RatingScale = (typeof RATING_SCALES)[number];
 
 export const NRR_METHODS = ['oshaField', 'oshaAppendixB', 'niosh'] as const;
 export const PROTECTOR_METHODS = [...NRR_METHODS, 'snr', 'nrrsf'] as const;

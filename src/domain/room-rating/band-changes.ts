@@ -5,7 +5,7 @@ import {
   type OctaveBandHz,
 } from '@/domain/acoustics/octave-bands';
 
-export type BandChange = {
+type BandChange = {
   bandHz: OctaveBandHz;
   /** After minus before: negative when the band became quieter. */
   changeDb: number;

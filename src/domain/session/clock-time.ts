@@ -4,7 +4,7 @@ import type { EventType, SessionEvent } from './session-event';
 /** These occur at the end of second `startT - 1`, so a pause at `startT` has not delayed them. */
 const TYPES_BEFORE_PAUSE: readonly EventType[] = ['mark', 'pause', 'breachEnd'];
 
-export type SessionClock = {
+type SessionClock = {
   /** Epoch time at which measured second `t` began. */
   getSampleEpochMs: (t: number) => number;
   /** Epoch time at which `durationSec` measured seconds were complete. */

@@ -6,7 +6,7 @@ import type { Services } from '@/application/ports/services';
 import type { SessionChanges } from '@/application/ports/storage';
 import { getStorageFailure, type StorageFailure } from '@/application/ports/storage-error';
 
-export type LaunchState =
+type LaunchState =
   | { status: 'opening' }
   /** `application` is present, and still running, when the failure showed after the launch. */
   | { status: 'failed'; failure: StorageFailure; application?: Application }
