@@ -1,3 +1,7 @@
+const { availableParallelism } = require('node:os');
+
+/** Each worker holds the whole app, and with an empty cache each repeats the transforms. */
+const MAX_WORKER_COUNT = 4;
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
 const UNTRANSPILED_PACKAGES = 'lucide-react-native';
 
@@ -23,6 +27,9 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
-  // The first test of a file also transforms and loads every route.
+  // The default reserves a core for the main process, which leaves one worker on a two-core machine.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  // The first test of a file also loads every route. With an empty cache, Babel first transforms
+  // React Native and the router for each platform.
   testTimeout: 180_000,
 };

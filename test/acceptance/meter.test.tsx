@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press } from '@test/support/interactions';
+import { navigate, press } from '@test/support/interactions';
 import { listSavedEvents, listSavedSessions, stopRecording } from '@test/support/meter-actions';
 import { renderApp } from '@test/support/render-app';
 import type { StandardId } from '@/domain/exposure/standard';
@@ -22,7 +22,11 @@ test('check 4: 88 dB for 60 s under NIOSH shows 4 h allowed and a dose of 0.42%'
 
 test('check 5: 95 dB for 8 h under KOSHA gives TWA 95 and "Limit exceeded"', async () => {
   const app = await startSession('kosha');
-  await app.feed(95, 8 * 3600);
+  // A visible Meter would format its figures for each of the 28,800 seconds.
+  await navigate('/knowledge');
+  await app.feed(95, 8 * 3600 - 60);
+  await navigate('/meter');
+  await app.feed(95, 60);
   await stopRecording();
 
   expect(screen.getByText('Limit exceeded')).toBeOnTheScreen();
