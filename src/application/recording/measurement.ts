@@ -28,8 +28,6 @@ export function createLiveStore(): LiveStore {
 export type MeasurementRules = SessionRules &
   Pick<SessionHeader, 'deviceReferenceDb' | 'calibrationOffsetDb'>;
 
-export type Measurement = ReturnType<typeof createMeasurement>;
-
 /** Turns readings into samples, and publishes the live figures to `liveStore`, which it resets. */
 export function createMeasurement(
   rules: MeasurementRules,
