@@ -1,15 +1,22 @@
 import { expect, test } from 'vitest';
+import * as z from 'zod';
 
 import exposureCases from './fixtures/exposure-cases.json';
 import { openTestApplication } from './support/open-test-application';
+import { DOSE_THRESHOLDS, STANDARD_IDS } from '@/domain/exposure/standard';
 
 test.each(exposureCases)(
   '$title',
   async ({ standardId, shiftHours, doseThreshold, segments, expected }) => {
     const app = await openTestApplication();
-    await app.settings.updateSettings({ doseThreshold });
+    await app.settings.updateSettings({
+      doseThreshold: z.enum(DOSE_THRESHOLDS).parse(doseThreshold),
+    });
 
-    const session = await app.recordSession(segments, { standardId, shiftHours });
+    const session = await app.recordSession(segments, {
+      standardId: z.enum(STANDARD_IDS).parse(standardId),
+      shiftHours,
+    });
 
     expect(session).toMatchObject({ ...expected, dosePct: expect.closeTo(expected.dosePct, 3) });
   },

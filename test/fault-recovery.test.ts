@@ -4,75 +4,13 @@ import { expect, test } from 'vitest';
 import { openApplication } from '@/application/application';
 import { STANDARD_IDS } from '@/domain/exposure/standard';
 import { EVENT_TYPES } from '@/domain/session/session-event';
-import { MEMORY_FILE_NAME } from '@/infrastructure/database/sql-driver';
-import { createStorageProvider } from '@/infrastructure/database/storage-provider';
 import { createNodeServices } from '@dev/fakes/node-services';
-import { createNodeSqlDriver } from '@dev/fakes/node-sql-driver';
 import { createSessionSetup } from '@dev/fakes/session-setup';
+import { createFaultyDisk, type FaultyDisk, waitForIdle } from '@test/support/faulty-disk';
+import { type StorageProvider } from '@/application/ports/storage';
+import { requireValue } from '@test/support/require-value';
 
 const RUN_COUNT = 500;
-
-/**
- * One SQLite database that outlives the applications that use it. Any statement of a write can be
- * made to fail, and a crash can be set to happen before any statement.
- */
-async function createFaultyDisk() {
-  const nodeDriver = createNodeSqlDriver();
-  const connection = await nodeDriver.openConnection(MEMORY_FILE_NAME);
-  let generation = 0;
-  let fault = null;
-  let statementIndex = 0;
-  let isInWrite = false;
-  let statementsUntilCrash = Infinity;
-
-  async function runStatement(ownGeneration, sql, run) {
-    if (ownGeneration === generation && statementsUntilCrash-- <= 0) generation += 1;
-    if (ownGeneration !== generation) return new Promise(() => undefined);
-    if (sql.startsWith('BEGIN')) [isInWrite, statementIndex] = [true, 0];
-    if (sql === 'ROLLBACK') isInWrite = false;
-    if (fault && isInWrite && (statementIndex++ === fault.statementIndex || sql === 'COMMIT')) {
-      isInWrite = false;
-      // SQLite rolls back by itself after some errors, and may report one after a durable commit.
-      if (fault.outcome === 'rolledBack') await connection.execute('ROLLBACK').catch(() => null);
-      if (fault.outcome === 'applied' && sql === 'COMMIT') await run();
-      throw new Error('disk I/O error');
-    }
-    if (sql === 'COMMIT') isInWrite = false;
-    return run();
-  }
-
-  async function openConnection(fileName) {
-    if (fileName === MEMORY_FILE_NAME) return nodeDriver.openConnection(fileName);
-    const ownGeneration = generation;
-    return {
-      execute: (sql) => runStatement(ownGeneration, sql, () => connection.execute(sql)),
-      query: (sql, values) => runStatement(ownGeneration, sql, () => connection.query(sql, values)),
-      close: async () => undefined,
-    };
-  }
-
-  return {
-    connection,
-    storageProvider: createStorageProvider({ ...nodeDriver, openConnection }),
-    setFault: (newFault) => (fault = newFault),
-    /** Lets `statementCount` more statements run, then abandons the open transaction. */
-    async crash(statementCount) {
-      statementsUntilCrash = statementCount;
-      await waitForIdle();
-      generation += 1;
-      statementsUntilCrash = Infinity;
-      isInWrite = false;
-      await connection.execute('ROLLBACK').catch(() => null);
-    },
-  };
-}
-
-/** The driver is synchronous, so all pending database work ends before the next macrotask. */
-function waitForIdle() {
-  return new Promise((resolve) => setImmediate(resolve));
-}
-
-const createAction = (type, fields = {}) => fc.record({ type: fc.constant(type), ...fields });
 
 const faultArbitrary = fc.record({
   statementIndex: fc.nat(4),
@@ -82,20 +20,24 @@ const faultArbitrary = fc.record({
 const actionArbitrary = fc.oneof(
   {
     weight: 6,
-    arbitrary: createAction('readings', {
+    arbitrary: fc.record({
+      type: fc.constant('readings'),
       count: fc.integer({ min: 1, max: 70 }),
       levelDb: fc.integer({ min: 70, max: 118 }),
       lcPeakDb: fc.constantFrom(110, 120, 142),
       isOverloaded: fc.boolean(),
     }),
   },
-  { weight: 3, arbitrary: createAction('idle') },
+  { weight: 3, arbitrary: fc.record({ type: fc.constant('idle') }) },
   {
     weight: 2,
-    arbitrary: createAction('fault', { fault: fc.option(faultArbitrary, { freq: 3 }) }),
+    arbitrary: fc.record({
+      type: fc.constant('fault'),
+      fault: fc.option(faultArbitrary, { freq: 3 }),
+    }),
   },
-  { weight: 1, arbitrary: createAction('mark', { note: fc.option(fc.string()) }) },
-  { weight: 1, arbitrary: createAction('pause', { pauseSec: fc.nat(600) }) },
+  { weight: 1, arbitrary: fc.record({ type: fc.constant('mark'), note: fc.option(fc.string()) }) },
+  { weight: 1, arbitrary: fc.record({ type: fc.constant('pause'), pauseSec: fc.nat(600) }) },
 );
 
 const scenarioArbitrary = fc.record({
@@ -111,15 +53,22 @@ const scenarioArbitrary = fc.record({
   recoveryCrash: fc.option(fc.nat(14), { freq: 2 }),
 });
 
-async function launchApplication(storageProvider) {
+type Scenario = typeof scenarioArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+type LaunchedApplication = Awaited<ReturnType<typeof launchApplication>>;
+
+async function launchApplication(storageProvider: StorageProvider) {
   const services = { ...createNodeServices(), storageProvider };
   const application = await openApplication(services);
   await application.settings.updateSettings({ sustainedMinSec: 4 });
-  return application;
+  return { ...application, services };
 }
 
 /** Plays `actions` until `maxDurationSec` is measured, and returns the session's id. */
-async function recordScenario(application, scenario, { disk, maxDurationSec = Infinity }) {
+async function recordScenario(
+  application: LaunchedApplication,
+  scenario: Scenario,
+  { disk, maxDurationSec = Infinity }: { disk?: FaultyDisk; maxDurationSec?: number },
+) {
   const { recorder, services } = application;
   const { standardId, hasOctaveBands, initialFault, actions } = scenario;
   const getDurationSec = () => recorder.liveStore.getState().summary?.durationSec ?? 0;
@@ -133,7 +82,7 @@ async function recordScenario(application, scenario, { disk, maxDurationSec = In
         services.levelSource.emitLevel(action);
       }
     } else if (action.type === 'mark') {
-      await recorder.saveMarkNote(recorder.addMark(), action.note);
+      await recorder.saveMarkNote(requireValue(recorder.addMark()), action.note);
     } else if (action.type === 'pause') {
       recorder.pause('user');
       services.clock.advanceBy(action.pauseSec * 1000);
@@ -144,11 +93,15 @@ async function recordScenario(application, scenario, { disk, maxDurationSec = In
       await waitForIdle();
     }
   }
-  return recorder.store.getState().session.id;
+  return requireValue(recorder.store.getState().session).id;
 }
 
 /** Null when the session was not kept. Events from `userEventEndT` on that a user made are omitted. */
-async function readResult({ library }, sessionId, userEventEndT) {
+async function readResult(
+  { library }: LaunchedApplication,
+  sessionId: string,
+  userEventEndT: number,
+) {
   const session = await library.findSession(sessionId);
   if (session === null) return null;
   const events = await library.listEvents(sessionId, EVENT_TYPES);
@@ -161,7 +114,7 @@ async function readResult({ library }, sessionId, userEventEndT) {
   };
 }
 
-async function recordWithoutFaults(scenario, maxDurationSec) {
+async function recordWithoutFaults(scenario: Scenario, maxDurationSec: number) {
   const application = await launchApplication(createNodeServices().storageProvider);
   const sessionId = await recordScenario(application, scenario, { maxDurationSec });
   await application.recorder.stop();
@@ -170,7 +123,12 @@ async function recordWithoutFaults(scenario, maxDurationSec) {
   return result;
 }
 
-async function checkStop(scenario, disk, application, sessionId) {
+async function expectResultAfterStop(
+  scenario: Scenario,
+  disk: FaultyDisk,
+  application: LaunchedApplication,
+  sessionId: string,
+) {
   const expected = await recordWithoutFaults(scenario, Infinity);
   await application.recorder.stop();
   expect(await readResult(application, sessionId, Infinity)).toEqual(expected);
@@ -181,14 +139,18 @@ async function checkStop(scenario, disk, application, sessionId) {
   expect(await readResult(relaunched, sessionId, Infinity)).toEqual(expected);
 }
 
-async function checkCrash(scenario, disk, application, sessionId) {
-  if (scenario.crash.isDuringStop) void application.recorder.stop();
-  await disk.crash(scenario.crash.statementCount);
+async function expectResultAfterCrash(
+  scenario: Scenario,
+  disk: FaultyDisk,
+  application: LaunchedApplication,
+  sessionId: string,
+) {
+  const { isDuringStop, statementCount } = requireValue(scenario.crash);
+  if (isDuringStop) void application.recorder.stop();
+  await disk.crash(statementCount);
   application.recorder.pause('user');
   disk.setFault(null);
-  const [{ committedCount }] = await disk.connection.query(
-    'SELECT count(*) AS committedCount FROM samples',
-  );
+  const { length: committedCount } = await disk.connection.query('SELECT t FROM samples');
   if (scenario.recoveryCrash !== null) {
     void launchApplication(disk.storageProvider);
     await disk.crash(scenario.recoveryCrash);
@@ -209,7 +171,8 @@ test('failed writes and crashes leave the result of the same samples recorded wi
       const disk = await createFaultyDisk();
       const application = await launchApplication(disk.storageProvider);
       const sessionId = await recordScenario(application, scenario, { disk });
-      await (scenario.crash ? checkCrash : checkStop)(scenario, disk, application, sessionId);
+      if (scenario.crash) await expectResultAfterCrash(scenario, disk, application, sessionId);
+      else await expectResultAfterStop(scenario, disk, application, sessionId);
       await disk.connection.close();
     }),
     { numRuns: RUN_COUNT },

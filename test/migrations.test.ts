@@ -7,27 +7,33 @@ import { migrateSchema } from '@/infrastructure/database/migrate-schema';
 import { MIGRATIONS } from '@/infrastructure/database/migrations';
 import { createNodeSqlDriver } from '@dev/fakes/node-sql-driver';
 import { readTables } from '@test/support/database-file';
-import { createTemporaryDirectory, openTestApplication } from '@test/support/open-test-application';
+import {
+  createTemporaryDirectory,
+  openTestApplication,
+  type TestApplication,
+} from '@test/support/open-test-application';
+import { requireValue } from '@test/support/require-value';
 
 const FIXTURE_DIRECTORY = path.join(__dirname, 'fixtures');
 const FIXTURE_NAMES = readdirSync(FIXTURE_DIRECTORY).filter((name) => name.endsWith('.sqlite'));
 const CURRENT_FIXTURE_NAME = `schema-v${MIGRATIONS.length}.sqlite`;
 
-function installFixture(fixtureName) {
+function installFixture(fixtureName: string) {
   const directory = createTemporaryDirectory();
   const filePath = path.join(directory, DATABASE_FILE_NAME);
   copyFileSync(path.join(FIXTURE_DIRECTORY, fixtureName), filePath);
   return { directory, filePath };
 }
 
-async function expectFixtureSessions({ library }) {
+async function expectFixtureSessions({ library }: TestApplication) {
   const sessions = await library.listSessions({});
   expect(sessions).toMatchObject([
     { name: 'Grinder', site: 'São Paulo', durationSec: 30, twaDb: 92.1, verdict: 'overLimit' },
     { name: 'Office', durationSec: 12, leqDb: 45, verdict: 'ok' },
   ]);
-  expect(await library.listSamples(sessions[0].id)).toHaveLength(30);
-  expect(await library.listEvents(sessions[0].id, ['mark', 'pause'])).toMatchObject([
+  const { id } = requireValue(sessions[0]);
+  expect(await library.listSamples(id)).toHaveLength(30);
+  expect(await library.listEvents(id, ['mark', 'pause'])).toMatchObject([
     { startT: 5, note: 'Guard "open"' },
     { startT: 20, pauseSec: 45 },
   ]);
@@ -36,7 +42,7 @@ async function expectFixtureSessions({ library }) {
 test('the current schema version has a fixture with rows in every table', () => {
   const tables = readTables(installFixture(CURRENT_FIXTURE_NAME).filePath);
 
-  expect(Object.keys(tables).filter((name) => tables[name].length === 0)).toEqual([]);
+  expect(Object.keys(tables).filter((name) => tables[name]?.length === 0)).toEqual([]);
 });
 
 describe.each(FIXTURE_NAMES)('%s', (fixtureName) => {
@@ -54,7 +60,7 @@ describe.each(FIXTURE_NAMES)('%s', (fixtureName) => {
 
     await expectFixtureSessions(app);
     expect(app.settings.store.getState().companyName).toBe('Acústica Ltda');
-    expect(app.calibration.store.getState().calibration.offsetDb).toBe(2.5);
+    expect(app.calibration.store.getState().calibration?.offsetDb).toBe(2.5);
   });
 
   test('restores as a backup', async () => {

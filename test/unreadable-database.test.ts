@@ -5,6 +5,7 @@ import { createFormatter } from '@/application/localization/formatter';
 import { loadSessionReport } from '@/features/report/load-session-report';
 import { A4_PAPER } from '@/features/report/paper';
 import { renderSessionReport } from '@/features/report/session-report';
+import { requireValue } from '@test/support/require-value';
 
 /** The loud first minute is stored; then the database rejects every read and write. */
 async function recordIntoUnreadableDatabase() {
@@ -14,12 +15,12 @@ async function recordIntoUnreadableDatabase() {
   await app.writer.flush();
   await app.storage.close();
   app.feedLevel(70, 10);
-  return { app, session: await app.recorder.stop() };
+  return { app, session: await app.stopRecording() };
 }
 
 test('the session can be exported, without the figures that need its lost samples', async () => {
   const { app, session } = await recordIntoUnreadableDatabase();
-  const report = await loadSessionReport(app.application, session.id);
+  const report = requireValue(await loadSessionReport(app.application, session.id));
   const context = { formatter: createFormatter('en'), paper: A4_PAPER };
 
   expect(renderSessionReport(report, context).html).toContain('Limit exceeded');

@@ -9,14 +9,14 @@ import { replayFile } from './replay-file';
 import { parseReplayOptions } from './replay-options';
 import { createTone } from '@test/support/pcm-signals';
 
-async function replayContent(fileName, content, args = []) {
+async function replayContent(fileName: string, content: string | Uint8Array, args: string[] = []) {
   const filePath = path.join(createTemporaryDirectory(), fileName);
   writeFileSync(filePath, content);
   return (await replayFile(parseReplayOptions([filePath, ...args]))).session;
 }
 
 /** Two seconds of a 1 kHz tone at -10 dBFS in the last channel. */
-function createToneWav(bitDepth, channelCount = 1) {
+function createToneWav(bitDepth: string, channelCount = 1) {
   const tone = createTone({
     frequencyHz: 1000,
     sampleRateHz: 48_000,

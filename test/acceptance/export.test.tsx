@@ -7,6 +7,7 @@ import { fill, press } from '@test/support/interactions';
 import { parseCsv } from '@test/support/parse-csv';
 import { renderApp, type RenderedApp } from '@test/support/render-app';
 import { stopRecording } from '@test/support/meter-actions';
+import { requireValue } from '@test/support/require-value';
 
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 
@@ -45,9 +46,9 @@ it('check 10: the CSV has the automatic name, a header row and one row per event
   await press(/^Events.*One row per event/);
 
   const { library } = app.application;
-  const [session] = await library.listSessions({});
+  const session = requireValue((await library.listSessions({}))[0]);
   const events = await library.listEvents(session.id, EVENT_TYPES);
-  const [file] = app.services.exportState.sharedFiles;
+  const file = requireValue(app.services.exportState.sharedFiles[0]);
   expect(session.name).toMatch(/^HVAC – Plant B/);
   expect(file.fileName).toMatch(/^HVAC – Plant B.*\.csv$/);
   expect(events.map(({ type }) => type)).toEqual(['breachStart', 'peak', 'breachEnd']);
@@ -62,7 +63,7 @@ it('check 11: an inspection and its PDF export use no network', async () => {
   await press('Export PDF');
   await press('Share PDF');
 
-  const [file] = app.services.exportState.sharedFiles;
+  const file = requireValue(app.services.exportState.sharedFiles[0]);
   expect(file.fileName).toMatch(/Plant B.*\.pdf$/);
   expect(file.content.toString()).toContain('Limit exceeded');
   expect(file.content.toString()).toContain('Readings are indicative only.');

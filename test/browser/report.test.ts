@@ -20,8 +20,10 @@ import {
   LETTER_PAPER,
 } from '@/features/report/paper';
 import { renderSessionReport } from '@/features/report/session-report';
+import { type Browser } from 'playwright-core';
+import { requireValue } from '@test/support/require-value';
 
-let browser;
+let browser: Browser;
 
 beforeAll(async () => {
   browser = await launchChromium();
@@ -29,8 +31,8 @@ beforeAll(async () => {
 
 afterAll(() => browser?.close());
 
-function countPages(pdf) {
-  return pdf.toString('latin1').match(/\/Type\s*\/Page\b/g).length;
+function countPages(pdf: Buffer) {
+  return pdf.toString('latin1').match(/\/Type\s*\/Page\b/g)?.length;
 }
 
 test.each(['grinder', 'office', 'overload', 'short'])(
@@ -38,7 +40,7 @@ test.each(['grinder', 'office', 'overload', 'short'])(
   async (sessionId) => {
     const { application } = await openTestApplication();
     await loadSampleSessions(application);
-    const report = await loadSessionReport(application, sessionId);
+    const report = requireValue(await loadSessionReport(application, sessionId));
 
     for (const paper of [A4_PAPER, LETTER_PAPER]) {
       const printDocument = renderSessionReport(report, {
@@ -57,12 +59,18 @@ test.each([
 ])('page 1 holds the timeline when every field is filled with %s', async (_, character, length) => {
   const { application } = await openTestApplication();
   const script = createExtremeScript(character);
-  for (const field of ['client', 'site', 'room', 'machine', 'inspectorName', 'companyName']) {
-    script[field] = script[field].slice(0, length);
+  for (const field of [
+    'client',
+    'site',
+    'room',
+    'machine',
+    'inspectorName',
+    'companyName',
+  ] as const) {
+    script[field] = script[field]?.slice(0, length);
   }
-  const report = await loadSessionReport(
-    application,
-    (await addScriptedSession(application, script)).id,
+  const report = requireValue(
+    await loadSessionReport(application, (await addScriptedSession(application, script)).id),
   );
   const page = await browser.newPage();
   await page.emulateMedia({ media: 'print' });
@@ -72,7 +80,7 @@ test.each([
       await page.setContent(
         renderSessionReport(report, { formatter: createFormatter(language), paper }).html,
       );
-      const legend = await page.locator('.legend').first().boundingBox();
+      const legend = requireValue(await page.locator('.legend').first().boundingBox());
       const widthsPx = await page
         .locator('.page')
         .evaluateAll((pages) => pages.map((element) => element.scrollWidth));

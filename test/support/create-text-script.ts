@@ -1,3 +1,5 @@
+import { type SessionScript } from '@dev/sample-data/add-scripted-session';
+
 export const TEXT_FIELDS = [
   'name',
   'client',
@@ -14,7 +16,7 @@ export const TEXT_FIELDS = [
 ];
 
 /** A session script with `createText(field)` in every text field, and in the note of a mark. */
-export function createTextScript(createText) {
+export function createTextScript(createText: (field: string) => string): SessionScript {
   return {
     ...Object.fromEntries(TEXT_FIELDS.map((field) => [field, createText(field)])),
     marks: [{ startT: 5, note: createText('mark') }],

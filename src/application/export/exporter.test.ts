@@ -6,6 +6,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { A4_PAPER } from '@/features/report/paper';
 
 import { PRINT_TIMEOUT_MS } from './exporter';
+import { requireValue } from '@test/support/require-value';
 
 const PRINT_DOCUMENT = { html: '<p>Report</p>', paper: A4_PAPER };
 
@@ -20,7 +21,7 @@ test('shares the printed file under a safe name, and keeps it for the receiver',
   expect(exportState.sharedFiles).toMatchObject([
     { fileName: 'Pump 2-3.pdf', fileType: { mimeType: 'application/pdf' } },
   ]);
-  expect(existsSync(exportState.sharedFiles[0].path)).toBe(true);
+  expect(existsSync(requireValue(exportState.sharedFiles[0]).path)).toBe(true);
 });
 
 test('ignores a second export while one runs', async () => {
@@ -33,7 +34,7 @@ test.each([
   ['storageFull', 'storageFull'],
   ['writeError', 'writeFailed'],
   ['shareError', 'shareFailed'],
-])('reports %s as %s, leaves no file and accepts a retry', async (fault, expected) => {
+] as const)('reports %s as %s, leaves no file and accepts a retry', async (fault, expected) => {
   const { exportPdf, exportState } = await openExporter();
   exportState.fault = fault;
   expect(await exportPdf()).toBe(expected);
@@ -59,12 +60,12 @@ test('deletes old exports at the next launch', async () => {
   await exportPdf();
   await storage.close();
   await openExporter(directory);
-  expect(existsSync(exportState.sharedFiles[0].path)).toBe(false);
+  expect(existsSync(requireValue(exportState.sharedFiles[0]).path)).toBe(false);
 });
 
 test('deletes exports with all other data', async () => {
   const { exportPdf, exportState, deleteAllData } = await openExporter();
   await exportPdf();
   await deleteAllData();
-  expect(existsSync(exportState.sharedFiles[0].path)).toBe(false);
+  expect(existsSync(requireValue(exportState.sharedFiles[0]).path)).toBe(false);
 });

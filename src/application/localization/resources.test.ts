@@ -3,11 +3,12 @@ import { describe, expect, test } from 'vitest';
 import { LANGUAGES } from '@/domain/language';
 
 import { RESOURCES } from './resources';
+import { requireValue } from '@test/support/require-value';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 
 /** Maps each `namespace.path.key` to its string. */
-function flattenStrings(node, path = []) {
+function flattenStrings(node: object | string, path: string[] = []): Record<string, string> {
   if (typeof node === 'string') return { [path.join('.')]: node };
   return Object.assign(
     {},
@@ -15,7 +16,7 @@ function flattenStrings(node, path = []) {
   );
 }
 
-function listPlaceholders(text) {
+function listPlaceholders(text: string) {
   return [...new Set(text.match(/{{.*?}}/g))].sort();
 }
 
@@ -39,11 +40,11 @@ describe.each(LANGUAGES)('%s', (language) => {
     for (const [key, text] of Object.entries(strings)) {
       const englishText =
         englishStrings[key] ?? englishStrings[key.replace(PLURAL_SUFFIX, '_other')];
-      expect(listPlaceholders(text), key).toEqual(listPlaceholders(englishText));
+      expect(listPlaceholders(text), key).toEqual(listPlaceholders(requireValue(englishText)));
     }
   });
 
   test('has no blank string', () => {
-    expect(Object.keys(strings).filter((key) => strings[key].trim() === '')).toEqual([]);
+    expect(Object.keys(strings).filter((key) => strings[key]?.trim() === '')).toEqual([]);
   });
 });

@@ -1,9 +1,13 @@
-import { openTestApplication } from '@test/support/open-test-application';
+import { openTestApplication, type TestApplication } from '@test/support/open-test-application';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { createSessionClock } from '@/domain/session/clock-time';
+import { type Session } from '@/domain/session/session';
+import { type EventType } from '@/domain/session/session-event';
+import { requireValue } from '@test/support/require-value';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
 
-let app;
+let app: TestApplication;
 
 beforeEach(async () => {
   vi.useFakeTimers();
@@ -11,7 +15,15 @@ beforeEach(async () => {
 });
 afterEach(() => vi.useRealTimers());
 
-const listEvents = (session, type) => app.library.listEvents(session.id, [type]);
+const listEvents = (session: Session, type: EventType) =>
+  app.library.listEvents(session.id, [type]);
+const startLevelMonitor = () =>
+  app.levelMonitor.start({
+    ...DEFAULT_SETTINGS,
+    standardId: 'osha',
+    shiftHours: 8,
+    calibrationOffsetDb: 0,
+  });
 const getPauseReason = () => app.recorder.store.getState().pauseReason;
 const getNoticeTypes = () => app.notices.store.getState().notices.map((notice) => notice.type);
 
@@ -40,7 +52,7 @@ describe('start', () => {
   });
 
   test('keeps the microphone when the level monitor stops afterwards', async () => {
-    await app.levelMonitor.start({ standardId: 'osha' });
+    await startLevelMonitor();
     await app.startRecording();
     app.levelMonitor.stop();
 
@@ -48,7 +60,7 @@ describe('start', () => {
   });
 
   test('keeps the screen awake for the level monitor too', async () => {
-    await app.levelMonitor.start({ standardId: 'osha' });
+    await startLevelMonitor();
     expect(app.device.state.isKeptAwake).toBe(true);
     app.levelMonitor.stop();
     expect(app.device.state.isKeptAwake).toBe(false);
@@ -77,7 +89,7 @@ describe('while recording', () => {
     app.feedLevel(100, 0.1);
     app.feedLevel(60, 0.9);
 
-    const session = await app.recorder.stop();
+    const session = await app.stopRecording();
     expect(await app.library.listSamples(session.id)).toMatchObject([
       { t: 0, laeq1s: 90, peak: 100 },
     ]);
@@ -87,7 +99,9 @@ describe('while recording', () => {
     app.feedLevel(80, 3);
     await vi.advanceTimersByTimeAsync(0);
 
-    expect(await app.library.listSamples(app.recorder.store.getState().session.id)).toHaveLength(3);
+    expect(
+      await app.library.listSamples(requireValue(app.recorder.store.getState().session).id),
+    ).toHaveLength(3);
   });
 
   test('a non-finite reading is ignored', async () => {
@@ -99,11 +113,11 @@ describe('while recording', () => {
 
   test('a mark keeps the time of the tap when its note comes later', async () => {
     app.feedLevel(80, 5);
-    const mark = app.recorder.addMark();
+    const mark = requireValue(app.recorder.addMark());
     app.feedLevel(95, 20);
     await app.recorder.saveMarkNote(mark, 'Guard opened');
 
-    const session = await app.recorder.stop();
+    const session = await app.stopRecording();
     expect(await listEvents(session, 'mark')).toMatchObject([
       { startT: 5, levelDb: 80, note: 'Guard opened' },
     ]);
@@ -173,7 +187,7 @@ describe('pause', () => {
     advanceClock();
     await app.recorder.resume();
 
-    const session = await app.recorder.stop();
+    const session = await app.stopRecording();
     expect(await listEvents(session, 'pause')).toMatchObject([{ startT: 10, pauseSec: 90 }]);
   });
 
@@ -182,7 +196,7 @@ describe('pause', () => {
     app.clock.advanceBy(60_000);
     await app.recorder.resume();
 
-    const session = await app.recorder.stop();
+    const session = await app.stopRecording();
     expect(await listEvents(session, 'pause')).toMatchObject([{ pauseSec: 62 }]);
   });
 
@@ -190,10 +204,10 @@ describe('pause', () => {
     app.recorder.pause('user');
     app.clock.advanceBy(600_000);
     await app.recorder.resume();
-    const mark = app.recorder.addMark();
+    const mark = requireValue(app.recorder.addMark());
     app.feedLevel(80, 5);
 
-    const session = await app.recorder.stop();
+    const session = await app.stopRecording();
     const clock = createSessionClock(session, await listEvents(session, 'pause'));
     expect(clock.getEventEpochMs(mark) - Date.parse(session.startedAt)).toBe(611_000);
   });

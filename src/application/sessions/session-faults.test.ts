@@ -1,11 +1,16 @@
-import { createTemporaryDirectory, openTestApplication } from '@test/support/open-test-application';
+import {
+  createTemporaryDirectory,
+  openTestApplication,
+  type TestApplication,
+} from '@test/support/open-test-application';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { StorageError } from '@/application/ports/storage-error';
 import { EVENT_TYPES } from '@/domain/session/session-event';
+import { requireValue } from '@test/support/require-value';
 
-let directory;
-let app;
+let directory: string;
+let app: TestApplication;
 
 beforeEach(async () => {
   directory = createTemporaryDirectory();
@@ -13,19 +18,19 @@ beforeEach(async () => {
 });
 
 /** Stores `savedSec` seconds, then records `unsavedSec` more while writes fail. */
-async function recordIntoFailure(savedSec, unsavedSec) {
+async function recordIntoFailure(savedSec: number, unsavedSec: number) {
   await app.startRecording();
   app.feedLevel(95, savedSec);
   await app.writer.flush();
   app.sqlDriver.setWritesFailing(true);
   app.feedLevel(95, unsavedSec);
   await app.writer.flush();
-  return app.recorder.store.getState().session.id;
+  return requireValue(app.recorder.store.getState().session).id;
 }
 
 async function recordUnsavedSession() {
   await recordIntoFailure(5, 10);
-  return app.recorder.stop();
+  return app.stopRecording();
 }
 
 async function resumeWrites() {
@@ -39,7 +44,7 @@ describe('a failed write during a recording', () => {
     await recordIntoFailure(5, 10);
 
     expect(app.writer.store.getState().failure).toBe('storageFull');
-    expect(app.recorder.liveStore.getState().summary.durationSec).toBe(15);
+    expect(app.recorder.liveStore.getState().summary?.durationSec).toBe(15);
   });
 
   test('is made up for by the next sample that can be written', async () => {
@@ -65,7 +70,7 @@ describe('a session that was stopped unsaved', () => {
 
   test('is saved by a retry, with the edits made since', async () => {
     const session = await recordUnsavedSession();
-    await app.library.updateMetadata(session, { name: 'Edited', shiftHours: 8 });
+    await app.library.updateMetadata(session, { ...session, name: 'Edited' });
     const events = await app.library.listEvents(session.id, EVENT_TYPES);
 
     await resumeWrites();

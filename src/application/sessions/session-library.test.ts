@@ -1,20 +1,26 @@
-import { addScriptedSession, expandSegments } from '@dev/sample-data/add-scripted-session';
-import { openTestApplication } from '@test/support/open-test-application';
+import {
+  addScriptedSession,
+  expandSegments,
+  type SessionScript,
+} from '@dev/sample-data/add-scripted-session';
+import { openTestApplication, type TestApplication } from '@test/support/open-test-application';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { EVENT_TYPES } from '@/domain/session/session-event';
+import { type Page, type SessionFilter } from '@/application/ports/storage';
 
-let app;
+let app: TestApplication;
 
 beforeEach(async () => {
   app = await openTestApplication();
 });
 
-const addSession = (script) => addScriptedSession(app.application, script);
-const createLevels = (levelDb, durationSec) => expandSegments([{ levelDb, durationSec }]);
+const addSession = (script: SessionScript) => addScriptedSession(app.application, script);
+const createLevels = (levelDb: number, durationSec: number) =>
+  expandSegments([{ levelDb, durationSec }]);
 
-async function listNames(filter, page) {
+async function listNames(filter: SessionFilter, page?: Page) {
   return (await app.library.listSessions(filter, page)).map((session) => session.name);
 }
 
@@ -68,7 +74,7 @@ describe('list', () => {
 
 test('new shift hours recalculate the TWA and verdict', async () => {
   const session = await addSession({ levels: createLevels(83, 600) });
-  await app.library.updateMetadata(session, { shiftHours: 12 });
+  await app.library.updateMetadata(session, { ...session, shiftHours: 12 });
 
   expect(await app.library.findSession(session.id)).toMatchObject({
     twaDb: 85.9,
@@ -78,7 +84,7 @@ test('new shift hours recalculate the TWA and verdict', async () => {
 
 test('editing a session keeps its samples', async () => {
   const session = await addSession({ levels: createLevels(83, 20) });
-  await app.library.updateMetadata(session, { name: 'Renamed', shiftHours: 8 });
+  await app.library.updateMetadata(session, { ...session, name: 'Renamed' });
 
   expect(await app.library.listSamples(session.id)).toHaveLength(20);
 });
@@ -108,7 +114,7 @@ test('a timeline keeps a one-second spike at any resolution', async () => {
 
         expect(timeline.length).toBeLessThanOrEqual(maxPointCount);
         expect(
-          timeline.find((point) => point.startT <= beforeSec && beforeSec < point.endT).maxDb,
+          timeline.find((point) => point.startT <= beforeSec && beforeSec < point.endT)?.maxDb,
         ).toBe(105);
       },
     ),

@@ -8,6 +8,7 @@ import {
   calculateTwaDb,
 } from './dose';
 import { getStandard, STANDARD_IDS } from './standard';
+import { requireValue } from '@test/support/require-value';
 
 const osha = getStandard('osha');
 const niosh = getStandard('niosh');
@@ -59,7 +60,7 @@ describe('TWA', () => {
   test.each([
     [20, 78], [50, 82], [100, 85], [150, 86.8], [200, 88], [500, 92], [1000, 95], [10000, 105],
   ])('NIOSH 98-126 Table 1-2: a %d% dose is %d dB', (dosePct, expectedTwaDb) => {
-    expect(Math.abs(calculateTwaDb(dosePct, niosh) - expectedTwaDb)).toBeLessThan(0.11);
+    expect(Math.abs(requireValue(calculateTwaDb(dosePct, niosh)) - expectedTwaDb)).toBeLessThan(0.11);
   });
 
   test('equals the level of a constant 8 h exposure under every standard', () => {

@@ -2,7 +2,13 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { getStandard, STANDARD_IDS } from './standard';
-import { decideVerdict, findVerdictReason, isFollowUpRecommended, VERDICTS } from './verdict';
+import {
+  decideVerdict,
+  type ExposureLevels,
+  findVerdictReason,
+  isFollowUpRecommended,
+  VERDICTS,
+} from './verdict';
 
 const QUIET_LEVELS = { twaDb: null, maxDb: 70, peakDb: 70, lcPeakDb: 70 };
 
@@ -22,7 +28,7 @@ test.each([
   ['eu', { lcPeakDb: 134.9 }, null],
   ['eu', { lcPeakDb: 135 }, 'peakAtAction'],
   ['eu', { twaDb: 81, lcPeakDb: 137 }, 'peakAtUpperAction'],
-])('under %s, %o triggers %s', (standardId, levels, expectedReason) => {
+] as const)('under %s, %o triggers %s', (standardId, levels, expectedReason) => {
   expect(findVerdictReason({ ...QUIET_LEVELS, ...levels }, getStandard(standardId))).toBe(
     expectedReason,
   );
@@ -31,7 +37,7 @@ test.each([
 test('raising any level never makes a verdict milder', () => {
   const levelDb = fc.integer({ min: 60, max: 150 });
   const levels = fc.record({ twaDb: levelDb, maxDb: levelDb, peakDb: levelDb, lcPeakDb: levelDb });
-  const levelName = fc.constantFrom(...Object.keys(QUIET_LEVELS));
+  const levelName = fc.constantFrom('twaDb', 'maxDb', 'peakDb', 'lcPeakDb');
   fc.assert(
     fc.property(
       fc.constantFrom(...STANDARD_IDS),
@@ -39,7 +45,7 @@ test('raising any level never makes a verdict milder', () => {
       levelName,
       fc.nat(30),
       (standardId, before, name, increaseDb) => {
-        const getSeverity = (value) =>
+        const getSeverity = (value: ExposureLevels) =>
           VERDICTS.indexOf(decideVerdict(value, getStandard(standardId)));
         expect(
           getSeverity({ ...before, [name]: before[name] + increaseDb }),
@@ -55,6 +61,6 @@ test.each([
   [{ verdict: 'ok', isInconclusive: false, twaDb: 82 }, true],
   [{ verdict: 'ok', isInconclusive: true, twaDb: null }, true],
   [{ verdict: 'overLimit', isInconclusive: false, twaDb: 60 }, true],
-])('follow-up under OSHA for %o is %s', (result, expected) => {
+] as const)('follow-up under OSHA for %o is %s', (result, expected) => {
   expect(isFollowUpRecommended(result, getStandard('osha'))).toBe(expected);
 });

@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 
 import { createSessionClock } from './clock-time';
+import { createEvent } from './session-event';
 
 const clock = createSessionClock({ startedAt: new Date(0).toISOString() }, [
-  { type: 'pause', startT: 10, pauseSec: 60 },
+  createEvent('pause', 'session', { type: 'pause', startT: 10, pauseSec: 60 }),
 ]);
 
 test('a pause delays the samples after it', () => {
@@ -15,6 +16,6 @@ test.each([
   ['pause', 10_000],
   ['breachEnd', 10_000],
   ['peak', 70_000],
-])('a %s in the second of a pause is at %d ms', (type, expectedEpochMs) => {
+] as const)('a %s in the second of a pause is at %d ms', (type, expectedEpochMs) => {
   expect(clock.getEventEpochMs({ type, startT: 10 })).toBe(expectedEpochMs);
 });

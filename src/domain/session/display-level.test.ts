@@ -5,7 +5,7 @@ import { getStandard } from '@/domain/exposure/standard';
 import { createDisplayLevelFilter } from './display-level';
 
 /** Each entry of `levelsDb` lasts 300 ms. */
-function getDisplayLevels(levelsDb) {
+function getDisplayLevels(levelsDb: number[]) {
   const filter = createDisplayLevelFilter(getStandard('osha'), 0);
   return levelsDb
     .flatMap((levelDb) => Array(3).fill({ aWeightedDbfs: levelDb, isOverloaded: false }))

@@ -1,18 +1,33 @@
 import { expect, test } from 'vitest';
 
-import { createEventDetector } from './event-detector';
+import { createEventDetector, type EventRules } from './event-detector';
+import { type EventType } from './session-event';
+import { type Sample } from './sample';
 
 /** `seconds` holds one LAeq per second, or the sample properties that differ from 70 dB. */
-function detectEvents(type, seconds, rules = {}) {
+function detectEvents(
+  type: EventType,
+  seconds: (number | Partial<Sample>)[],
+  rules: Partial<EventRules> = {},
+) {
   const detector = createEventDetector({
     standardId: 'osha',
     sustainedAboveDb: 'action',
     sustainedMinSec: 3,
     ...rules,
   });
-  const samples = seconds.map((second, t) => {
-    const levelDb = typeof second === 'number' ? second : 70;
-    return { t, laeq1s: levelDb, peak: levelDb, lcPeak: levelDb, isOverloaded: false, ...second };
+  const samples = seconds.map((second, t): Sample => {
+    const [levelDb, overrides] = typeof second === 'number' ? [second, {}] : [70, second];
+    return {
+      t,
+      laeq1s: levelDb,
+      peak: levelDb,
+      lcPeak: levelDb,
+      lceq1s: levelDb,
+      isOverloaded: false,
+      bandLevelsDb: null,
+      ...overrides,
+    };
   });
   const events = [...samples.flatMap(detector.addSample), ...detector.closeOpenEvents()];
   return events.filter((event) => event.type === type);

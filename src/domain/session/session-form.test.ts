@@ -13,7 +13,8 @@ const INPUT = {
   notes: '',
   shiftHours: '8',
 };
-const parseSessionForm = (overrides) => parseForm(sessionFormSchema, { ...INPUT, ...overrides });
+const parseSessionForm = (overrides: Record<string, string>) =>
+  parseForm(sessionFormSchema, { ...INPUT, ...overrides });
 
 test.each([
   ['site', '  Plant B ', 'Plant B'],
@@ -28,7 +29,7 @@ test.each([
   ['shiftHours', '16', 16],
   ['name', '👷🏽‍♀️'.repeat(80), '👷🏽‍♀️'.repeat(80)],
 ])('accepts %s %#', (field, text, expected) => {
-  expect(parseSessionForm({ [field]: text }).values[field]).toBe(expected);
+  expect(parseSessionForm({ [field]: text })).toHaveProperty(['values', field], expected);
 });
 
 test.each([
@@ -43,5 +44,5 @@ test.each([
   ['shiftHours', '0.4', { code: 'outOfRange', min: 0.5, max: 16 }],
   ['shiftHours', '16.1', { code: 'outOfRange', min: 0.5, max: 16 }],
 ])('rejects %s %#', (field, text, expectedError) => {
-  expect(parseSessionForm({ [field]: text }).errors).toEqual({ [field]: expectedError });
+  expect(parseSessionForm({ [field]: text })).toHaveProperty('errors', { [field]: expectedError });
 });

@@ -6,6 +6,7 @@ import { expandSegments } from '@dev/sample-data/add-scripted-session';
 import { navigate, press, runAction } from '@test/support/interactions';
 import { renderApp } from '@test/support/render-app';
 import { renderSession, SESSION_ID } from '@test/support/render-session';
+import { requireValue } from '@test/support/require-value';
 
 const LOUD_LEVELS = expandSegments([{ levelDb: 95, durationSec: 30, lcPeakDb: 110 }]);
 
@@ -54,7 +55,7 @@ describe('result', () => {
     const firstRun = await renderApp();
     await firstRun.startSession();
     await firstRun.feed(80, 12);
-    const { id } = firstRun.application.recorder.store.getState().session;
+    const { id } = requireValue(firstRun.application.recorder.store.getState().session);
 
     await firstRun.restartApp({ url: `/session/${id}` });
 
@@ -66,7 +67,7 @@ describe('result', () => {
     await app.startSession();
     app.services.sqlDriver.setWritesFailing(true);
     await app.feed(95, 12);
-    const { id } = await runAction(app.application.recorder.stop);
+    const { id } = requireValue(await runAction(app.application.recorder.stop));
     await navigate(`/session/${id}`);
     expect(screen.getByRole('heading', { name: 'Limit exceeded' })).toBeOnTheScreen();
 
@@ -98,7 +99,7 @@ describe('event preview', () => {
 
   it('scrolls back to a timeline that is out of view', async () => {
     await renderSession({ levels: LOUD_LEVELS });
-    const timeline = screen.UNSAFE_getByType(LevelChart).parent;
+    const timeline = requireValue(screen.UNSAFE_getByType(LevelChart).parent);
     fireEvent(timeline, 'layout', { nativeEvent: { layout: { y: 300 } } });
     fireEvent.scroll(timeline, { nativeEvent: { contentOffset: { y: 480 } } });
 
@@ -144,7 +145,7 @@ describe('actions', () => {
     await press('Export CSV');
     await press(label);
 
-    const [{ content }] = app.services.exportState.sharedFiles;
+    const { content } = requireValue(app.services.exportState.sharedFiles[0]);
     expect(String(content).trim().split('\r\n')).toHaveLength(rowCount + 1);
   });
 });

@@ -31,7 +31,7 @@ it('saves nothing while a field is invalid', async () => {
   await press('Save');
 
   expect(screen.getByText('Fill in this field.')).toBeOnTheScreen();
-  expect((await app.application.library.findSession(SESSION_ID)).name).toBe('Press line');
+  expect((await app.application.library.findSession(SESSION_ID))?.name).toBe('Press line');
 });
 
 it('keeps the input after a failed save', async () => {

@@ -5,6 +5,7 @@ import { expandSegments } from '@dev/sample-data/add-scripted-session';
 import { loadScriptedDetail } from '@test/support/load-scripted-detail';
 
 import { describeEvent, describeEventCounts, listEventFilters } from './event-text';
+import { requireValue } from '@test/support/require-value';
 
 const formatter = createFormatter('en');
 
@@ -22,7 +23,7 @@ test('a breach has its site time after a pause, its duration and its highest lev
   });
   const breach = detail.previewEvents.find(({ type }) => type === 'breachStart');
 
-  expect(describeEvent(breach, detail, formatter)).toEqual({
+  expect(describeEvent(requireValue(breach), detail, formatter)).toEqual({
     title: 'Above the limit',
     caption: '15:02:20 · 12 s',
     value: '95.0',
@@ -46,7 +47,7 @@ test('marks are numbered in time order, with or without a note', async () => {
 test('a pause has a length and no level', async () => {
   const detail = await loadScriptedDetail({ pauses: [{ startT: 10, pauseSec: 75 }] });
 
-  expect(describeEvent(detail.pauses[0], detail, formatter)).toEqual({
+  expect(describeEvent(requireValue(detail.pauses[0]), detail, formatter)).toEqual({
     title: 'Paused',
     caption: '09:30:10 · 1 min 15 s',
     value: undefined,

@@ -1,18 +1,24 @@
 import { expect, test } from 'vitest';
 
-import { createFormatter } from '@/application/localization/formatter';
-import { expandSegments } from '@dev/sample-data/add-scripted-session';
+import { createFormatter, type Formatter } from '@/application/localization/formatter';
+import { expandSegments, type SessionScript } from '@dev/sample-data/add-scripted-session';
 import { loadScriptedDetail } from '@test/support/load-scripted-detail';
 
 import { listMeasurementRows, listMetadataRows, listQualityRows } from './fact-rows';
+import { type SessionDetail } from './load-session-detail';
 
 const formatter = createFormatter('en');
 const PEL_LABEL = 'PEL dose (from 90 dB)';
 
-const toValuesByLabel = (rows) =>
+type Rows = { label: string; value: string | null }[];
+
+const toValuesByLabel = (rows: Rows) =>
   Object.fromEntries(rows.map(({ label, value }) => [label, value]));
 
-async function loadValues(listRows, script) {
+async function loadValues(
+  listRows: (detail: SessionDetail, formatter: Formatter) => Rows,
+  script: SessionScript,
+) {
   return toValuesByLabel(listRows(await loadScriptedDetail(script), formatter));
 }
 
@@ -29,7 +35,7 @@ test('the PEL dose leaves out levels under 90 dB, which the measured dose counts
   });
 });
 
-test.each([
+test.each<[string, SessionScript]>([
   ['under another standard', { standardId: 'kosha' }],
   ['for a session too short to project', { levels: [{ levelDb: 95 }] }],
 ])('has no PEL dose %s', async (_, script) => {

@@ -5,6 +5,7 @@ import { loadScriptedDetail } from '@test/support/load-scripted-detail';
 import { openTestApplication } from '@test/support/open-test-application';
 
 import { loadSessionDetail } from './load-session-detail';
+import { requireValue } from '@test/support/require-value';
 
 const RISING_LEVELS = [91, 92, 93, 94, 95].map((levelDb) => ({ levelDb }));
 
@@ -18,18 +19,21 @@ test.each([
   ['low', 120],
   ['medium', 360],
   ['high', 1000],
-])('keeps a one-second spike within the points of %s resolution', async (resolution, maxCount) => {
-  const { application, library } = await openTestApplication();
-  const levels = expandSegments([{ levelDb: 70, durationSec: 3000 }]);
-  levels[1234] = { levelDb: 104 };
-  const { id } = await addScriptedSession(application, { levels });
+] as const)(
+  'keeps a one-second spike within the points of %s resolution',
+  async (resolution, maxCount) => {
+    const { application, library } = await openTestApplication();
+    const levels = expandSegments([{ levelDb: 70, durationSec: 3000 }]);
+    levels[1234] = { levelDb: 104 };
+    const { id } = await addScriptedSession(application, { levels });
 
-  const { timeline } = await loadSessionDetail(library, id, resolution);
+    const { timeline } = requireValue(await loadSessionDetail(library, id, resolution));
 
-  expect(timeline.length).toBeLessThanOrEqual(maxCount);
-  expect(timeline.length).toBeGreaterThan(maxCount * 0.9);
-  expect(Math.max(...timeline.map(({ maxDb }) => maxDb))).toBe(104);
-});
+    expect(timeline.length).toBeLessThanOrEqual(maxCount);
+    expect(timeline.length).toBeGreaterThan(maxCount * 0.9);
+    expect(Math.max(...timeline.map(({ maxDb }) => maxDb))).toBe(104);
+  },
+);
 
 test('counts and lists a breach as one event', async () => {
   const detail = await loadScriptedDetail({

@@ -6,7 +6,7 @@ import { loadScriptedDetail } from '@test/support/load-scripted-detail';
 
 import { describeShiftChange } from './shift-change-text';
 
-async function describeShift(shiftHoursText) {
+async function describeShift(shiftHoursText: string) {
   const levels = expandSegments([{ levelDb: 88, durationSec: 60 }]);
   const { session } = await loadScriptedDetail({ levels });
   return describeShiftChange(session, shiftHoursText, createFormatter('en'));

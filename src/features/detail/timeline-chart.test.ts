@@ -1,14 +1,15 @@
 import { expect, test } from 'vitest';
 
 import { createFormatter } from '@/application/localization/formatter';
-import { expandSegments } from '@dev/sample-data/add-scripted-session';
+import { expandSegments, type SessionScript } from '@dev/sample-data/add-scripted-session';
 import { loadScriptedDetail } from '@test/support/load-scripted-detail';
 
 import { createTimelineChart, describeResolution } from './timeline-chart';
+import { requireValue } from '@test/support/require-value';
 
 const TEN_MINUTES = expandSegments([{ levelDb: 70, durationSec: 600 }]);
 
-async function createChart(script) {
+async function createChart(script: SessionScript) {
   return createTimelineChart(await loadScriptedDetail(script), createFormatter('en'));
 }
 
@@ -31,13 +32,13 @@ test('a pause before Stop does not delay the end of the axis', async () => {
 test('the readout of one second gives its time and level', async () => {
   const chart = await createChart({});
 
-  expect(chart.formatReadout(chart.series[0][42])).toBe('09:30:42 · 70.0 dB(A)');
+  expect(chart.formatReadout(requireValue(chart.series[0]?.[42]))).toBe('09:30:42 · 70.0 dB(A)');
 });
 
 test('the readout of a reduced point says that its level is a maximum', async () => {
   const chart = await createChart({ levels: TEN_MINUTES });
 
-  expect(chart.formatReadout(chart.series[0][1])).toBe('09:30:02 · Max 70.0 dB(A)');
+  expect(chart.formatReadout(requireValue(chart.series[0]?.[1]))).toBe('09:30:02 · Max 70.0 dB(A)');
 });
 
 test('draws numbered marks and pauses', async () => {

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 
 import { press, runAction } from '@test/support/interactions';
 import { renderSession, SESSION_ID } from '@test/support/render-session';
+import { requireValue } from '@test/support/require-value';
 
 async function requestDeletion(): Promise<void> {
   await press('More actions');
@@ -59,7 +60,9 @@ it('names the assessment that uses the session before deleting it', async () => 
   await runAction(async () => {
     await assessments.createAssessment({ name: 'Driver', standardId: 'osha' });
     const { id } = await assessments.createAssessment({ name: 'Welder', standardId: 'osha' });
-    const source = await assessments.loadRecordedSource(await library.findSession(SESSION_ID));
+    const source = await assessments.loadRecordedSource(
+      requireValue(await library.findSession(SESSION_ID)),
+    );
     await assessments.saveTask(id, { id: 'task', name: 'Pressing', durationSec: 3600, source });
   });
 

@@ -1,4 +1,8 @@
-import { addScriptedSession, expandSegments } from '@dev/sample-data/add-scripted-session';
+import {
+  addScriptedSession,
+  expandSegments,
+  type SessionScript,
+} from '@dev/sample-data/add-scripted-session';
 import { createTextScript } from '@test/support/create-text-script';
 import { openTestApplication } from '@test/support/open-test-application';
 import { parseCsv } from '@test/support/parse-csv';
@@ -11,7 +15,7 @@ import { loadEventsCsv, loadSamplesCsv } from './session-csv';
 
 const START = { startedAt: '2027-01-08T12:00:00.000Z', utcOffsetMin: -180 };
 
-async function exportSession(script) {
+async function exportSession(script: SessionScript) {
   const { application, library } = await openTestApplication();
   const session = await addScriptedSession(application, { ...START, ...script });
   return {
@@ -138,7 +142,7 @@ test.each([
   ['\r=1', "'"],
 ])('keeps %j as text in every field', async (text, prefix) => {
   const { events, register } = await exportSession(createTextScript(() => text));
-  const createRow = (...columns) =>
+  const createRow = (...columns: string[]) =>
     Object.fromEntries(columns.map((column) => [column, prefix + text]));
   expect(parseCsv(events)).toMatchObject([createRow('note', 'inspection', 'site')]);
   expect(parseCsv(register)).toMatchObject([
@@ -151,9 +155,9 @@ test('keeps any text in its own cell', () => {
   fc.assert(
     fc.property(fc.string({ unit }), (text) => {
       const [row, ...otherRows] = parseCsv(createCsv({ text: () => text, next: () => 1 }, [null]));
-      expect([text, `'${text}`]).toContain(row.text);
-      expect(row.text).not.toMatch(/^[=\-\t\r]/);
-      expect([row.next, otherRows]).toEqual(['1', []]);
+      expect([text, `'${text}`]).toContain(row?.text);
+      expect(row?.text).not.toMatch(/^[=\-\t\r]/);
+      expect([row?.next, otherRows]).toEqual(['1', []]);
     }),
   );
 });

@@ -4,6 +4,7 @@ import { PRINT_TIMEOUT_MS } from '@/application/export/exporter';
 import { addScriptedSession } from '@dev/sample-data/add-scripted-session';
 import { advanceTimers, press } from '@test/support/interactions';
 import { renderApp } from '@test/support/render-app';
+import { requireValue } from '@test/support/require-value';
 
 async function renderPreview(regionCode = 'GB') {
   const { services } = await renderApp({
@@ -20,7 +21,7 @@ it('prints the previewed document, in the chosen language and on the paper of th
   await press(/^Deutsch/);
   await press('Share PDF');
 
-  const [{ html, paper }] = exportState.printedDocuments;
+  const { html, paper } = requireValue(exportState.printedDocuments[0]);
   expect(html).toContain('<html lang="de">');
   expect(screen.getByLabelText('Report pages').props.children).toBe(html);
   expect(paper).toMatchObject({ widthPt: 612, heightPt: 792 });

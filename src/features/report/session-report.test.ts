@@ -1,4 +1,8 @@
-import { addScriptedSession, expandSegments } from '@dev/sample-data/add-scripted-session';
+import {
+  addScriptedSession,
+  expandSegments,
+  type SessionScript,
+} from '@dev/sample-data/add-scripted-session';
 import { createTextScript, TEXT_FIELDS } from '@test/support/create-text-script';
 import { openTestApplication } from '@test/support/open-test-application';
 import { expect, test } from 'vitest';
@@ -8,24 +12,36 @@ import { createFormatter } from '@/application/localization/formatter';
 import { loadSessionReport, MAX_PRINTED_EVENT_COUNT } from './load-session-report';
 import { A4_PAPER } from './paper';
 import { renderSessionReport } from './session-report';
+import { type Settings } from '@/domain/settings';
+import { type Language } from '@/domain/language';
+import { type Session } from '@/domain/session/session';
+import { requireValue } from '@test/support/require-value';
 
-async function renderScript(script, { settings = {}, language = 'en', changes = {} } = {}) {
+type RenderOptions = {
+  settings?: Partial<Settings>;
+  language?: Language;
+  changes?: Partial<Session>;
+};
+
+async function renderScript(
+  script: SessionScript,
+  { settings = {}, language = 'en', changes }: RenderOptions = {},
+) {
   const { application } = await openTestApplication();
   const { id } = await addScriptedSession(application, script);
   await application.settings.updateSettings(settings);
-  const report = await loadSessionReport(application, id);
+  const report = requireValue(await loadSessionReport(application, id));
   const { html } = renderSessionReport(
     { ...report, session: { ...report.session, ...changes } },
     { formatter: createFormatter(language), paper: A4_PAPER },
   );
-  const text = html
-    .split('<body>')[1]
+  const text = requireValue(html.split('<body>')[1])
     .replace(/<[^>]*>/g, ' ')
     .replace(/\s+/g, ' ');
   return { report, html, text };
 }
 
-const createLevels = (...segments) =>
+const createLevels = (...segments: [levelDb: number, durationSec: number][]) =>
   expandSegments(segments.map(([levelDb, durationSec]) => ({ levelDb, durationSec })));
 
 test('states the verdict, its figures and the time at the site', async () => {
@@ -96,7 +112,7 @@ test('shows the room rating and the band table only for a session with bands', a
 });
 
 test('keeps every mark and the loudest events of a long table, and counts the rest', async () => {
-  const breaches = Array.from({ length: 200 }, (_, index) => [
+  const breaches = Array.from({ length: 200 }, (_, index): [number, number][] => [
     [index === 150 ? 108 : 92, 1],
     [70, 4],
   ]);
@@ -130,7 +146,7 @@ test('escapes markup and quotes in every text field', async () => {
 });
 
 test('prints formulas, placeholders and line breaks literally in every text field', async () => {
-  const createText = (field) => `=1+1 {{count}} $t(appName)\n${field}`;
+  const createText = (field: string) => `=1+1 {{count}} $t(appName)\n${field}`;
   const { html } = await renderScript(createTextScript(createText));
   for (const field of [...TEXT_FIELDS, 'mark']) expect(html).toContain(createText(field));
 });

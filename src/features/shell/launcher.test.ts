@@ -3,34 +3,37 @@ import path from 'node:path';
 import { beforeEach, expect, test, vi } from 'vitest';
 
 import { DATABASE_FILE_NAME } from '@/infrastructure/database/database-files';
-import { createNodeServices } from '@dev/fakes/node-services';
+import { createNodeServices, type NodeServices } from '@dev/fakes/node-services';
 import { createSessionSetup } from '@dev/fakes/session-setup';
 import { getOpenApplication } from '@dev/simulator/get-open-application';
 import { queryFile } from '@test/support/database-file';
 import { createTemporaryDirectory } from '@test/support/open-test-application';
 
-import { createLauncher } from './launcher';
+import { createLauncher, type Launcher } from './launcher';
+import { requireValue } from '@test/support/require-value';
 
 const FIXTURE_PATH = 'test/fixtures/schema-v1.sqlite';
 const GARBAGE = 'not a database '.repeat(100);
 
-let directory;
-let databasePath;
+let directory: string;
+let databasePath: string;
+let services: NodeServices;
 
 beforeEach(() => {
   directory = createTemporaryDirectory();
   databasePath = path.join(directory, DATABASE_FILE_NAME);
   copyFileSync(FIXTURE_PATH, databasePath);
+  services = createNodeServices(directory);
 });
 
 async function startLauncher() {
-  const launcher = createLauncher(createNodeServices(directory));
+  const launcher = createLauncher(services);
   await vi.waitFor(() => expect(launcher.store.getState().status).not.toBe('opening'));
   return launcher;
 }
 
-const readFile = (fileName) => readFileSync(path.join(directory, fileName), 'utf8');
-const listSessions = (launcher) => getOpenApplication(launcher).library.listSessions({});
+const readFile = (fileName: string) => readFileSync(path.join(directory, fileName), 'utf8');
+const listSessions = (launcher: Launcher) => getOpenApplication(launcher).library.listSessions({});
 
 test.each([
   ['corrupt', () => writeFileSync(databasePath, GARBAGE)],
@@ -80,7 +83,7 @@ test('starting fresh again keeps the first file, and deleting all data removes b
 test('a restore replaces the file and sets the old one aside', async () => {
   writeFileSync(databasePath, GARBAGE);
   const launcher = await startLauncher();
-  launcher.services.filePicker.selectFile(FIXTURE_PATH);
+  services.filePicker.selectFile(FIXTURE_PATH);
 
   await launcher.restore.pickBackup();
   await launcher.restore.confirmRestore();
@@ -92,9 +95,9 @@ test('a restore replaces the file and sets the old one aside', async () => {
 test('a restore that fails leaves the old file in place', async () => {
   writeFileSync(databasePath, GARBAGE);
   const launcher = await startLauncher();
-  launcher.services.filePicker.selectFile(FIXTURE_PATH);
+  services.filePicker.selectFile(FIXTURE_PATH);
   await launcher.restore.pickBackup();
-  launcher.services.sqlDriver.setWritesFailing(true);
+  services.sqlDriver.setWritesFailing(true);
 
   await launcher.restore.confirmRestore();
 
@@ -114,11 +117,11 @@ test('leaving the recovery options returns to the same application', async () =>
 
 test('a session that the old database could not store moves to the new one', async () => {
   const launcher = await startLauncher();
-  const { recorder, services } = getOpenApplication(launcher);
+  const { recorder } = getOpenApplication(launcher);
   services.sqlDriver.setWritesFailing(true);
   await recorder.start(createSessionSetup());
   services.levelSource.emitSegment({ levelDb: 95, durationSec: 20 });
-  const session = await recorder.stop();
+  const session = requireValue(await recorder.stop());
   services.sqlDriver.setWritesFailing(false);
 
   launcher.showRecoveryOptions();

@@ -9,6 +9,7 @@ import { addScriptedSession } from '@dev/sample-data/add-scripted-session';
 import { corruptRootPage } from '@test/support/database-file';
 import { advanceTimers, navigate, press, runAction } from '@test/support/interactions';
 import { renderApp } from '@test/support/render-app';
+import { type NodeServices } from '@dev/fakes/node-services';
 
 const { t } = createFormatter('en');
 const FIXTURE_PATH = 'test/fixtures/schema-v1.sqlite';
@@ -16,7 +17,7 @@ const CREATE_ROW = /^Create backup, /;
 const RESTORE_ROW = /^Restore a backup, /;
 const START_FRESH_ROW = /^Start fresh, /;
 
-function writeGarbage(_services, directory) {
+function writeGarbage(_services: NodeServices, directory: string) {
   writeFileSync(path.join(directory, DATABASE_FILE_NAME), 'not a database '.repeat(100));
 }
 
@@ -107,13 +108,12 @@ describe('a database that cannot be used', () => {
   });
 
   it('leads to the recovery options when only a later query finds the damage', async () => {
-    let session;
     await renderApp({
-      seed: async (application) => (session = await addScriptedSession(application)),
+      seed: (application) => addScriptedSession(application, { id: 'press' }),
       beforeLaunch: (_services, directory) =>
         corruptRootPage(path.join(directory, DATABASE_FILE_NAME), 'samples'),
     });
-    await navigate(`/session/${session.id}`);
+    await navigate('/session/press');
 
     await press(t('storage:recoveryOptions'));
 

@@ -11,7 +11,7 @@ const mockDeleteDirectory = jest.fn();
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'cache', availableDiskSpace: 0 },
-  File: jest.fn((uri) => ({ uri, move: (target) => mockMove(uri, target.uri) })),
+  File: jest.fn((uri) => ({ uri, move: (target: { uri: string }) => mockMove(uri, target.uri) })),
   Directory: jest.fn((...segments) => ({
     exists: true,
     delete: () => mockDeleteDirectory(segments.join('/')),
@@ -31,7 +31,7 @@ it('prints at the size of the paper and moves the result to the export file', as
   jest.mocked(printToFileAsync).mockResolvedValue({ uri: 'file:///Print/1.pdf', numberOfPages: 2 });
   await printReport();
 
-  expect(jest.mocked(printToFileAsync).mock.lastCall[0]).toMatchObject({
+  expect(jest.mocked(printToFileAsync).mock.lastCall?.[0]).toMatchObject({
     width: 595,
     height: 842,
     margins: { top: 36 },

@@ -2,10 +2,10 @@ import { expect, test } from 'vitest';
 
 import { createFormatter } from '@/application/localization/formatter';
 
-import { getFigure } from './figures';
+import { getFigure, type SessionResult } from './figures';
 
 const formatter = createFormatter('en');
-const RESULT = {
+const RESULT: SessionResult = {
   standardId: 'niosh',
   doseThreshold: 'published',
   shiftHours: 8,
@@ -13,7 +13,16 @@ const RESULT = {
   dosePct: 0.4167,
   twaDb: 88,
   leqDb: 88,
+  lceqDb: 88,
+  maxDb: 88,
+  minDb: 88,
+  peakDb: 88,
+  lcPeakDb: 88,
+  breachCount: 1,
   overloadSec: 0,
+  verdict: 'overLimit',
+  isInconclusive: false,
+  octaveBandLevelsDb: null,
 };
 
 test.each([
@@ -28,13 +37,13 @@ test.each([
   ['dose', {}, '0.42'],
   ['shiftDose', {}, '200'],
   ['allowedTime', {}, '4 h'],
-])('%s with %o reads %s', (id, overrides, expected) => {
+] as const)('%s with %o reads %s', (id, overrides, expected) => {
   expect(getFigure(id, { ...RESULT, ...overrides }, formatter).value).toBe(expected);
 });
 
 test.each([
   ['leq', 'Leq, at least'],
   ['allowedTime', 'Allowed time, at most'],
-])('after an overload, %s is labelled %s', (id, expected) => {
+] as const)('after an overload, %s is labelled %s', (id, expected) => {
   expect(getFigure(id, { ...RESULT, overloadSec: 1 }, formatter).label).toBe(expected);
 });

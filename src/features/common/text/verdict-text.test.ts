@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 
 import { createFormatter } from '@/application/localization/formatter';
-import { getStandard } from '@/domain/exposure/standard';
+import { getStandard, type StandardId } from '@/domain/exposure/standard';
 
-import { describeVerdict } from './verdict-text';
+import { describeVerdict, type JudgedResult } from './verdict-text';
 
 const RESULT = {
   verdict: 'ok',
@@ -14,9 +14,9 @@ const RESULT = {
   lcPeakDb: 70,
   durationSec: 60,
   overloadSec: 0,
-};
+} as const;
 
-function describeResult(standardId, overrides) {
+function describeResult(standardId: StandardId, overrides: Partial<JudgedResult>) {
   return describeVerdict(
     { ...RESULT, ...overrides },
     getStandard(standardId),
@@ -45,6 +45,9 @@ test.each([
   ['action', 81, 1],
   ['action', 86, 2],
   ['overLimit', 88, 3],
-])('an EU %s verdict at %d dB lists the duties of %d tiers', (verdict, twaDb, expectedCount) => {
-  expect(describeResult('eu', { verdict, twaDb }).nextSteps).toHaveLength(expectedCount);
-});
+] as const)(
+  'an EU %s verdict at %d dB lists the duties of %d tiers',
+  (verdict, twaDb, expectedCount) => {
+    expect(describeResult('eu', { verdict, twaDb }).nextSteps).toHaveLength(expectedCount);
+  },
+);
