@@ -2,15 +2,12 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Building from 'lucide-react-native/icons/building';
-import Calendar from 'lucide-react-native/icons/calendar';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Check from 'lucide-react-native/icons/check';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -33,7 +30,6 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Lock from 'lucide-react-native/icons/lock';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Minus from 'lucide-react-native/icons/minus';
@@ -64,16 +60,13 @@ export const iconGlyphs = {
   add: Plus,
   alert: TriangleAlert,
   arrowDown: ArrowDown,
-  arrowUp: ArrowUp,
   back: ChevronLeft,
   backup: Archive,
   bands: ChartColumn,
   building: Building,
-  calendar: Calendar,
   calibration: SlidersHorizontal,
   chart: ChartLine,
   check: Check,
-  chevronDown: ChevronDown,
   chevronRight: ChevronRight,
   clock: Clock,
   close: X,
@@ -90,7 +83,6 @@ export const iconGlyphs = {
   info: Info,
   knowledge: BookOpen,
   language: Languages,
-  location: MapPin,
   maintenance: Wrench,
   manufacturing: Factory,
   mark: Flag,

@@ -61,7 +61,6 @@ export function InputBox({
           styles.input,
           textStyle,
           inputProps.multiline && [styles.multiline, { lineHeight }],
-          inputProps.editable === false && styles.readOnly,
         ]}
       />
       {trailing}
@@ -93,5 +92,4 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: { minHeight: 96, maxHeight: 192, textAlignVertical: 'top' },
-  readOnly: { color: colors.textDisabled },
 });

@@ -8,7 +8,6 @@ export const colors = {
   surfaceDisabled: '#2B3036',
   hairline: '#343A41',
   controlBorder: '#737D89',
-  controlBorderSelected: '#C8CED6',
   text: '#FAFAFB',
   textSecondary: '#D9DDE3',
   textTertiary: '#B5BDC8',
@@ -72,7 +71,7 @@ export const sizes = {
   iconLarge: 32,
 } as const;
 
-export const durationsMs = { fast: 140, standard: 220, slow: 280 } as const;
+export const durationsMs = { fast: 140, standard: 220 } as const;
 
 export const PRESSED_OPACITY = 0.76;
 

@@ -3,7 +3,7 @@ import { CircularProgress } from 'react-native-circular-progress';
 
 import { AppPressable, type PressHandler } from '../app-pressable';
 import { AppText } from '../app-text';
-import { colors, tones, type Tone } from '../tokens';
+import { colors, tones } from '../tokens';
 
 const SIZE = 76;
 const STROKE_WIDTH = 6;
@@ -16,12 +16,11 @@ type DoseRingProps = {
   /** The formatted percentage. */
   value: string;
   label: string;
-  tone?: Tone;
   /** Opens an explanation. */
   onPress: PressHandler;
 };
 
-export function DoseRing({ percent, value, label, tone = 'primary', onPress }: DoseRingProps) {
+export function DoseRing({ percent, value, label, onPress }: DoseRingProps) {
   return (
     <AppPressable accessibilityLabel={`${label} ${value}`} onPress={onPress}>
       <CircularProgress
@@ -29,7 +28,7 @@ export function DoseRing({ percent, value, label, tone = 'primary', onPress }: D
         width={STROKE_WIDTH}
         rotation={0}
         fill={percent}
-        tintColor={tones[percent > 100 ? 'overLimit' : tone].foreground}
+        tintColor={tones[percent > 100 ? 'overLimit' : 'primary'].foreground}
         backgroundColor={colors.hairline}
       />
       <View style={styles.texts}>

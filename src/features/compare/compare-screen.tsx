@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/design-system/banner';
 import { Button } from '@/design-system/button';
@@ -7,7 +6,6 @@ import { Gutter } from '@/design-system/gutter';
 import { Header } from '@/design-system/header';
 import { Screen } from '@/design-system/screen';
 import { StickyActionBar } from '@/design-system/sticky-action-bar';
-import { spacing } from '@/design-system/tokens';
 import { goBack } from '@/features/common/go-back';
 import { useFormatter } from '@/features/common/use-formatter';
 
@@ -47,7 +45,6 @@ function ComparisonView({ comparison }: { comparison: Comparison }) {
           />
         </StickyActionBar>
       }
-      contentStyle={styles.content}
     >
       {(leqChange || missingNote || caveats.length > 0) && (
         <Gutter>
@@ -65,7 +62,3 @@ function ComparisonView({ comparison }: { comparison: Comparison }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.lg },
-});

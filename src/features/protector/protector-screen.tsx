@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import { Button } from '@/design-system/button';
 import { Gutter } from '@/design-system/gutter';
 import { Header } from '@/design-system/header';
@@ -10,7 +8,6 @@ import { Screen } from '@/design-system/screen';
 import { Section } from '@/design-system/section';
 import { StickyActionBar } from '@/design-system/sticky-action-bar';
 import { TextField } from '@/design-system/text-field';
-import { spacing } from '@/design-system/tokens';
 import { useConfirm } from '@/design-system/use-confirm';
 import type { ProtectorCheck, ProtectorOwner } from '@/domain/protector/protector-check';
 import type { ProtectorNoise } from '@/domain/protector/protector-noise';
@@ -89,7 +86,6 @@ function ProtectorEditor({
           <Button label={t('save')} onPress={saveCheck} />
         </StickyActionBar>
       }
-      contentStyle={styles.content}
     >
       <Gutter>
         <RatingFields form={form} noise={noise} />
@@ -124,7 +120,3 @@ function ProtectorEditor({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.lg },
-});

@@ -85,5 +85,5 @@ export function BackupScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingTop: spacing.sm },
+  content: { paddingTop: spacing.sm },
 });
