@@ -9,9 +9,9 @@ import { StateView } from '@/design-system/state-view';
 import { StickyActionBar } from '@/design-system/sticky-action-bar';
 import { useApplication } from '@/features/common/application-context';
 import { goBack } from '@/features/common/go-back';
-import { QueryView } from '@/features/common/query-view';
+import { QueryView } from '@/features/common/queries/query-view';
+import { usePagedQuery } from '@/features/common/queries/use-paged-query';
 import { useFormatter } from '@/features/common/use-formatter';
-import { usePagedQuery } from '@/features/common/use-paged-query';
 
 import { AssessmentRow } from './assessment-row';
 

@@ -5,9 +5,9 @@ import { useConfirm } from '@/design-system/use-confirm';
 import { useToast } from '@/design-system/use-toast';
 import type { Assessment } from '@/domain/assessment/assessment';
 import { useApplication } from '@/features/common/application-context';
+import { useSave } from '@/features/common/forms/use-save';
 import { goBack } from '@/features/common/go-back';
 import { useFormatter } from '@/features/common/use-formatter';
-import { useSave } from '@/features/common/use-save';
 
 import { RenameDialog } from './rename-dialog';
 

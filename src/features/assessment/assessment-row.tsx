@@ -7,7 +7,7 @@ import type { Assessment } from '@/domain/assessment/assessment';
 import { assessDailyExposure } from '@/domain/assessment/daily-exposure';
 import { getStandard } from '@/domain/exposure/standard';
 import { getResultStatus } from '@/domain/exposure/verdict';
-import { getStatusTone } from '@/features/common/status-tone';
+import { getStatusTone } from '@/features/common/results/status-tone';
 import { useFormatter } from '@/features/common/use-formatter';
 
 import { listDailyFigures } from './assessment-text';

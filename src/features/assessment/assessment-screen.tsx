@@ -17,10 +17,10 @@ import type { Assessment } from '@/domain/assessment/assessment';
 import { assessDailyExposure, type DailyExposure } from '@/domain/assessment/daily-exposure';
 import { getAssessmentNoise } from '@/domain/protector/protector-noise';
 import { useApplication } from '@/features/common/application-context';
+import { StandardPicker } from '@/features/common/forms/standard-picker';
+import { useSave } from '@/features/common/forms/use-save';
 import { goBack } from '@/features/common/go-back';
-import { StandardPicker } from '@/features/common/standard-picker';
 import { useFormatter } from '@/features/common/use-formatter';
-import { useSave } from '@/features/common/use-save';
 import { ProtectorRow } from '@/features/protector/protector-row';
 
 import { AssessmentMenu } from './assessment-menu';

@@ -5,8 +5,8 @@ import { Metric } from '@/design-system/metric';
 import { Section } from '@/design-system/section';
 import type { Assessment } from '@/domain/assessment/assessment';
 import { type DailyExposure, getDoseShare } from '@/domain/assessment/daily-exposure';
+import { VerdictHero } from '@/features/common/results/verdict-hero';
 import { useFormatter } from '@/features/common/use-formatter';
-import { VerdictHero } from '@/features/common/verdict-hero';
 
 import {
   describeDailyVerdict,

@@ -6,8 +6,8 @@ import { spacing } from '@/design-system/tokens';
 import type { Assessment, Task } from '@/domain/assessment/assessment';
 import { type StepDirection, stepDurationSec } from '@/domain/assessment/duration-step';
 import { useApplication } from '@/features/common/application-context';
+import { useSave } from '@/features/common/forms/use-save';
 import { useFormatter } from '@/features/common/use-formatter';
-import { useSave } from '@/features/common/use-save';
 
 /** Fits "10 h 45 min", so that the buttons stay under the thumb as the value changes. */
 const VALUE_MIN_WIDTH = 92;

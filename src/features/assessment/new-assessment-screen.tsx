@@ -12,12 +12,12 @@ import { TextField } from '@/design-system/text-field';
 import { spacing } from '@/design-system/tokens';
 import { nameFormSchema } from '@/domain/assessment/assessment-forms';
 import { useApplication, useSettings } from '@/features/common/application-context';
+import { StandardPicker } from '@/features/common/forms/standard-picker';
+import { useDiscardGuard } from '@/features/common/forms/use-discard-guard';
+import { useForm } from '@/features/common/forms/use-form';
+import { useSave } from '@/features/common/forms/use-save';
 import { goBack } from '@/features/common/go-back';
-import { StandardPicker } from '@/features/common/standard-picker';
-import { useDiscardGuard } from '@/features/common/use-discard-guard';
-import { useForm } from '@/features/common/use-form';
 import { useFormatter } from '@/features/common/use-formatter';
-import { useSave } from '@/features/common/use-save';
 
 export function NewAssessmentScreen() {
   const { assessments } = useApplication();

@@ -3,10 +3,10 @@ import { TextField } from '@/design-system/text-field';
 import type { Assessment } from '@/domain/assessment/assessment';
 import { nameFormSchema } from '@/domain/assessment/assessment-forms';
 import { useApplication } from '@/features/common/application-context';
-import { useConfirmDiscard } from '@/features/common/use-confirm-discard';
-import { useForm } from '@/features/common/use-form';
+import { useConfirmDiscard } from '@/features/common/forms/use-confirm-discard';
+import { useForm } from '@/features/common/forms/use-form';
+import { useSave } from '@/features/common/forms/use-save';
 import { useFormatter } from '@/features/common/use-formatter';
-import { useSave } from '@/features/common/use-save';
 
 type RenameDialogProps = { assessment: Assessment; onClose: () => void };
 

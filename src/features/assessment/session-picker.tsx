@@ -12,9 +12,9 @@ import { Sheet } from '@/design-system/sheet';
 import { spacing } from '@/design-system/tokens';
 import type { Session } from '@/domain/session/session';
 import { useApplication } from '@/features/common/application-context';
-import { QueryView } from '@/features/common/query-view';
+import { QueryView } from '@/features/common/queries/query-view';
+import { usePagedQuery } from '@/features/common/queries/use-paged-query';
 import { useFormatter } from '@/features/common/use-formatter';
-import { usePagedQuery } from '@/features/common/use-paged-query';
 
 type SessionPickerProps = { onSelect: (session: Session) => unknown; onClose: () => void };
 

@@ -12,10 +12,10 @@ import { spacing } from '@/design-system/tokens';
 import { useConfirm } from '@/design-system/use-confirm';
 import type { Assessment, Task } from '@/domain/assessment/assessment';
 import { useApplication } from '@/features/common/application-context';
+import { useDiscardGuard } from '@/features/common/forms/use-discard-guard';
+import { useSave } from '@/features/common/forms/use-save';
 import { goBack } from '@/features/common/go-back';
-import { useDiscardGuard } from '@/features/common/use-discard-guard';
 import { useFormatter } from '@/features/common/use-formatter';
-import { useSave } from '@/features/common/use-save';
 
 import { AssessmentRoute } from './assessment-route';
 import { TaskDurationFields } from './task-duration-fields';

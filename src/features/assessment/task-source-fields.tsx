@@ -11,9 +11,9 @@ import { spacing } from '@/design-system/tokens';
 import { useAnnouncement } from '@/design-system/use-announcement';
 import type { Session } from '@/domain/session/session';
 import { useApplication } from '@/features/common/application-context';
+import { useSave } from '@/features/common/forms/use-save';
 import { describeCalibration } from '@/features/common/text/calibration-text';
 import { useFormatter } from '@/features/common/use-formatter';
-import { useSave } from '@/features/common/use-save';
 
 import { describeTaskLevel } from './assessment-text';
 import { SessionPicker } from './session-picker';

@@ -17,7 +17,7 @@ import {
 import { SECONDS_PER_HOUR } from '@/domain/exposure/dose';
 import { parseForm } from '@/domain/input/field-schemas';
 import { useApplication } from '@/features/common/application-context';
-import { useForm } from '@/features/common/use-form';
+import { useForm } from '@/features/common/forms/use-form';
 import { useFormatter } from '@/features/common/use-formatter';
 
 export type TaskForm = ReturnType<typeof useTaskForm>;

@@ -5,8 +5,8 @@ import { useConfirm } from '@/design-system/use-confirm';
 import { useIsLargeText } from '@/design-system/use-is-stacked';
 import { useToast } from '@/design-system/use-toast';
 import { useApplication } from '@/features/common/application-context';
+import { useSave } from '@/features/common/forms/use-save';
 import { useFormatter } from '@/features/common/use-formatter';
-import { useSave } from '@/features/common/use-save';
 
 type CalibrationActionsProps = { canReset: boolean; onSave: () => Promise<void> };
 

@@ -10,13 +10,13 @@ import type { Calibration } from '@/domain/calibration/calibration';
 import { offsetFormSchema, referenceMeterFormSchema } from '@/domain/calibration/calibration-form';
 import { calculateLevelAverage } from '@/domain/calibration/level-average';
 import { useApplication } from '@/features/common/application-context';
+import { useDiscardGuard } from '@/features/common/forms/use-discard-guard';
+import { useForm } from '@/features/common/forms/use-form';
+import { useSave } from '@/features/common/forms/use-save';
 import { goBack } from '@/features/common/go-back';
-import { useDiscardGuard } from '@/features/common/use-discard-guard';
-import { useFocusedStore } from '@/features/common/use-focused-store';
-import { useForm } from '@/features/common/use-form';
+import { useFocusedStore } from '@/features/common/live/use-focused-store';
+import { useLevelMonitor } from '@/features/common/live/use-level-monitor';
 import { useFormatter } from '@/features/common/use-formatter';
-import { useLevelMonitor } from '@/features/common/use-level-monitor';
-import { useSave } from '@/features/common/use-save';
 
 import { AverageHero } from './average-hero';
 import { CalibrationActions } from './calibration-actions';

@@ -6,9 +6,9 @@ import { TextField } from '@/design-system/text-field';
 import { DEFAULT_DEVICE_REFERENCE_DB } from '@/domain/calibration/calibration';
 import { deviceReferenceFormSchema } from '@/domain/calibration/calibration-form';
 import { useApplication, useSettings } from '@/features/common/application-context';
-import { useForm } from '@/features/common/use-form';
+import { useForm } from '@/features/common/forms/use-form';
+import { useSave } from '@/features/common/forms/use-save';
 import { useFormatter } from '@/features/common/use-formatter';
-import { useSave } from '@/features/common/use-save';
 
 /** The dialog is also the confirmation: its message names the reset. */
 function DeviceReferenceDialog({ onClose }: { onClose: () => void }) {

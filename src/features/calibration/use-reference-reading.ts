@@ -6,7 +6,7 @@ import { referenceFormSchema } from '@/domain/calibration/calibration-form';
 import { AVERAGE_DURATION_SEC, type LevelAverage } from '@/domain/calibration/level-average';
 import { type DerivedOffset, deriveOffset } from '@/domain/calibration/offset';
 import { parseForm } from '@/domain/input/field-schemas';
-import { useForm } from '@/features/common/use-form';
+import { useForm } from '@/features/common/forms/use-form';
 import { useFormatter } from '@/features/common/use-formatter';
 
 function describeRefusal(offset: DerivedOffset, { t, formatSignedDb }: Formatter) {

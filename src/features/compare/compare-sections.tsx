@@ -14,7 +14,7 @@ import { Section } from '@/design-system/section';
 import { SectionHeader } from '@/design-system/section-header';
 import { Table } from '@/design-system/table';
 import { spacing } from '@/design-system/tokens';
-import { getStatusTone } from '@/features/common/status-tone';
+import { getStatusTone } from '@/features/common/results/status-tone';
 import { useFormatter } from '@/features/common/use-formatter';
 
 import type { BandChangesText, LeqChangeText } from './change-text';

@@ -1,4 +1,4 @@
-import { getStatusTone } from '@/features/common/status-tone';
+import { getStatusTone } from '@/features/common/results/status-tone';
 import { renderBandChart, renderBarSymbol } from '@/features/report/band-chart-svg';
 import { html, type Html } from '@/features/report/html';
 import { listThresholdLegendEntries, renderLevelChart } from '@/features/report/level-chart-svg';

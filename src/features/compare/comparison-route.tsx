@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 
 import { useApplication } from '@/features/common/application-context';
-import { RecordScreen } from '@/features/common/record-screen';
+import { RecordScreen } from '@/features/common/queries/record-screen';
+import { useQuery } from '@/features/common/queries/use-query';
 import { useFormatter } from '@/features/common/use-formatter';
-import { useQuery } from '@/features/common/use-query';
 
 import { type Comparison, loadComparison } from './load-comparison';
 

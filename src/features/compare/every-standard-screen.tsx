@@ -12,11 +12,11 @@ import { STANDARD_IDS } from '@/domain/exposure/standard';
 import type { Session } from '@/domain/session/session';
 import { useApplication } from '@/features/common/application-context';
 import { goBack } from '@/features/common/go-back';
-import { QueryView } from '@/features/common/query-view';
-import { SessionRoute } from '@/features/common/session-route';
+import { QueryView } from '@/features/common/queries/query-view';
+import { SessionRoute } from '@/features/common/queries/session-route';
+import { useQuery } from '@/features/common/queries/use-query';
 import { listLimitations } from '@/features/common/text/verdict-text';
 import { useFormatter } from '@/features/common/use-formatter';
-import { useQuery } from '@/features/common/use-query';
 
 import { StandardResultRow } from './standard-result-row';
 

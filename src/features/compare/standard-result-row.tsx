@@ -9,7 +9,7 @@ import { spacing } from '@/design-system/tokens';
 import { calculatePelDosePct, type ExposurePeriod } from '@/domain/exposure/dose';
 import { getStandard } from '@/domain/exposure/standard';
 import type { Session } from '@/domain/session/session';
-import { getStatusTone } from '@/features/common/status-tone';
+import { getStatusTone } from '@/features/common/results/status-tone';
 import { type Figure, getFigure } from '@/features/common/text/figures';
 import { describeVerdict } from '@/features/common/text/verdict-text';
 import { useFormatter } from '@/features/common/use-formatter';

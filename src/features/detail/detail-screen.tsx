@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Screen } from '@/design-system/screen';
 import { goBack } from '@/features/common/go-back';
-import { RecordScreen } from '@/features/common/record-screen';
+import { RecordScreen } from '@/features/common/queries/record-screen';
 import { useFormatter } from '@/features/common/use-formatter';
 import { SaveErrorBanner } from '@/features/storage/save-error-banner';
 

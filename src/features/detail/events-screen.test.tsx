@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { LevelChart } from '@/design-system/charts/level-chart';
-import { PAGE_SIZE } from '@/features/common/page-size';
+import { PAGE_SIZE } from '@/features/common/queries/page-size';
 import { expandSegments } from '@dev/sample-data/add-scripted-session';
 import { fill, press, runAction } from '@test/support/interactions';
 import { renderSession } from '@test/support/render-session';

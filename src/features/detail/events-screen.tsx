@@ -10,10 +10,10 @@ import { colors, sizes, spacing } from '@/design-system/tokens';
 import { LISTED_EVENT_TYPES, type SessionEvent } from '@/domain/session/session-event';
 import { useApplication } from '@/features/common/application-context';
 import { goBack } from '@/features/common/go-back';
-import { QueryView } from '@/features/common/query-view';
-import { RecordScreen } from '@/features/common/record-screen';
+import { QueryView } from '@/features/common/queries/query-view';
+import { RecordScreen } from '@/features/common/queries/record-screen';
+import { usePagedQuery } from '@/features/common/queries/use-paged-query';
 import { useFormatter } from '@/features/common/use-formatter';
-import { usePagedQuery } from '@/features/common/use-paged-query';
 
 import { EditNoteDialog } from './edit-note-dialog';
 import { EventRow } from './event-row';

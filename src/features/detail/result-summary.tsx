@@ -4,10 +4,10 @@ import { MetricGrid } from '@/design-system/metric-grid';
 import { useIsStacked } from '@/design-system/use-is-stacked';
 import { getStandard } from '@/domain/exposure/standard';
 import type { Session } from '@/domain/session/session';
-import { FigureMetric } from '@/features/common/figure-metric';
+import { FigureMetric } from '@/features/common/results/figure-metric';
+import { VerdictHero } from '@/features/common/results/verdict-hero';
 import type { VerdictText } from '@/features/common/text/verdict-text';
 import { useFormatter } from '@/features/common/use-formatter';
-import { VerdictHero } from '@/features/common/verdict-hero';
 
 const HERO_FIGURES = ['twa', 'shiftDose', 'allowedTime'] as const;
 const LEVEL_FIGURES = ['leq', 'max', 'peak', 'lcPeak'] as const;

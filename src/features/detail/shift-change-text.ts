@@ -4,7 +4,7 @@ import { getResultStatus } from '@/domain/exposure/verdict';
 import type { Session } from '@/domain/session/session';
 import { sessionFormSchema } from '@/domain/session/session-form';
 import { applySessionMetadata } from '@/domain/session/session-lifecycle';
-import { getStatusTone } from '@/features/common/status-tone';
+import { getStatusTone } from '@/features/common/results/status-tone';
 import { getFigure } from '@/features/common/text/figures';
 
 /** The result that saving `shiftHoursText` would give. Null while it is invalid or unchanged. */

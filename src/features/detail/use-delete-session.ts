@@ -2,8 +2,8 @@ import { useConfirm } from '@/design-system/use-confirm';
 import { useToast } from '@/design-system/use-toast';
 import type { Session } from '@/domain/session/session';
 import { useApplication } from '@/features/common/application-context';
+import { useSave } from '@/features/common/forms/use-save';
 import { useFormatter } from '@/features/common/use-formatter';
-import { useSave } from '@/features/common/use-save';
 
 type DeletableSession = Pick<Session, 'id' | 'name'>;
 

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useCallback } from 'react';
 
 import { useApplication, useSettings } from '@/features/common/application-context';
-import { type Query, useQuery } from '@/features/common/use-query';
+import { type Query, useQuery } from '@/features/common/queries/use-query';
 
 import { loadSessionDetail, type SessionDetail } from './load-session-detail';
 

@@ -4,8 +4,8 @@ import type { Exporter, ExportResult } from '@/application/export/exporter';
 import { useOverlayHost } from '@/design-system/overlay-context';
 import { useConfirm } from '@/design-system/use-confirm';
 import { useApplication } from '@/features/common/application-context';
+import { useOfferRecovery } from '@/features/common/recovery/use-offer-recovery';
 import { useFormatter } from '@/features/common/use-formatter';
-import { useOfferRecovery } from '@/features/common/use-offer-recovery';
 
 import { ExportProgress } from './export-progress';
 

@@ -4,7 +4,7 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import type { Application } from '@/application/application';
 import { StorageError } from '@/application/ports/storage-error';
-import { PAGE_SIZE } from '@/features/common/page-size';
+import { PAGE_SIZE } from '@/features/common/queries/page-size';
 import { addScriptedSession, expandSegments } from '@dev/sample-data/add-scripted-session';
 import { fill, navigate, press, runAction } from '@test/support/interactions';
 import { renderApp } from '@test/support/render-app';

@@ -10,9 +10,9 @@ import { useIsKeyboardVisible } from '@/design-system/use-is-keyboard-visible';
 import { MIN_COMPARED_SESSION_COUNT } from '@/domain/comparison/session-comparison';
 import { useApplication } from '@/features/common/application-context';
 import { NoticeBanners } from '@/features/common/notice-banners';
-import { QueryView } from '@/features/common/query-view';
+import { QueryView } from '@/features/common/queries/query-view';
+import { useQuery } from '@/features/common/queries/use-query';
 import { useFormatter } from '@/features/common/use-formatter';
-import { useQuery } from '@/features/common/use-query';
 import { SaveErrorBanner } from '@/features/storage/save-error-banner';
 
 import { CompareBar } from './compare-bar';

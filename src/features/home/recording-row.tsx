@@ -7,7 +7,7 @@ import { Icon } from '@/design-system/icon';
 import { sizes, spacing, tones } from '@/design-system/tokens';
 import type { OpenSession } from '@/domain/session/session';
 import { useApplication } from '@/features/common/application-context';
-import { useFocusedStore } from '@/features/common/use-focused-store';
+import { useFocusedStore } from '@/features/common/live/use-focused-store';
 import { useFormatter } from '@/features/common/use-formatter';
 
 /** The row does not scroll, so its text scales less and leaves room for the list. */

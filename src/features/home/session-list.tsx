@@ -9,9 +9,9 @@ import { spacing } from '@/design-system/tokens';
 import { MAX_COMPARED_SESSION_COUNT } from '@/domain/comparison/session-comparison';
 import type { Session } from '@/domain/session/session';
 import { useApplication } from '@/features/common/application-context';
-import { QueryView } from '@/features/common/query-view';
+import { QueryView } from '@/features/common/queries/query-view';
+import { usePagedQuery } from '@/features/common/queries/use-paged-query';
 import { useFormatter } from '@/features/common/use-formatter';
-import { usePagedQuery } from '@/features/common/use-paged-query';
 
 import { type DaySection, groupSessionsByDay } from './day-sections';
 import { SessionRow } from './session-row';

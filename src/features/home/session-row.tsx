@@ -9,7 +9,7 @@ import { Note } from '@/design-system/note';
 import { SwipeToDelete } from '@/design-system/swipe-to-delete';
 import { useIsNarrow } from '@/design-system/use-is-stacked';
 import type { Session } from '@/domain/session/session';
-import { getStatusTone } from '@/features/common/status-tone';
+import { getStatusTone } from '@/features/common/results/status-tone';
 import { useFormatter } from '@/features/common/use-formatter';
 import { useDeleteSession } from '@/features/detail/use-delete-session';
 

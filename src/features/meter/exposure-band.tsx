@@ -10,8 +10,8 @@ import { spacing } from '@/design-system/tokens';
 import { useIsStacked } from '@/design-system/use-is-stacked';
 import type { OpenSession } from '@/domain/session/session';
 import { useApplication } from '@/features/common/application-context';
+import { useFocusedStore } from '@/features/common/live/use-focused-store';
 import { describeCalibration } from '@/features/common/text/calibration-text';
-import { useFocusedStore } from '@/features/common/use-focused-store';
 import { useFormatter } from '@/features/common/use-formatter';
 import { TermSheet } from '@/features/knowledge/term-sheet';
 

@@ -6,8 +6,8 @@ import { HeroReading } from '@/design-system/hero-reading';
 import type { Tone } from '@/design-system/tokens';
 import { getStandard, type StandardId } from '@/domain/exposure/standard';
 import { listThresholds } from '@/features/common/charts/thresholds';
+import { useFocusedStore } from '@/features/common/live/use-focused-store';
 import { NO_VALUE } from '@/features/common/text/figures';
-import { useFocusedStore } from '@/features/common/use-focused-store';
 import { useFormatter } from '@/features/common/use-formatter';
 
 type LevelReadoutProps = {

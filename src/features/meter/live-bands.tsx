@@ -11,10 +11,10 @@ import { getBandLevelDb, OCTAVE_BANDS_HZ } from '@/domain/acoustics/octave-bands
 import type { RoomTarget } from '@/domain/room-rating/room-target';
 import { useApplication } from '@/features/common/application-context';
 import { listChartBands } from '@/features/common/charts/chart-bands';
+import { useFocusedStore } from '@/features/common/live/use-focused-store';
 import { NO_VALUE } from '@/features/common/text/figures';
 import { formatBand, formatRoomTarget } from '@/features/common/text/room-rating-text';
 import { describeRoom } from '@/features/common/text/room-text';
-import { useFocusedStore } from '@/features/common/use-focused-store';
 import { useFormatter } from '@/features/common/use-formatter';
 
 type LiveBandsProps = { target: RoomTarget | null };

@@ -2,9 +2,9 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { LiveState, LiveStore } from '@/application/recording/measurement';
 import type { SessionHeader } from '@/domain/session/session';
-import { ExplainedMetric } from '@/features/common/figure-metric';
+import { useFocusedStore } from '@/features/common/live/use-focused-store';
+import { ExplainedMetric } from '@/features/common/results/figure-metric';
 import { type FigureId, getFigure } from '@/features/common/text/figures';
-import { useFocusedStore } from '@/features/common/use-focused-store';
 import { useFormatter } from '@/features/common/use-formatter';
 
 export type LiveSource = {

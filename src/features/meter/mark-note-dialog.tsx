@@ -1,6 +1,6 @@
 import type { SessionEvent } from '@/domain/session/session-event';
 import { useApplication } from '@/features/common/application-context';
-import { NoteDialog } from '@/features/common/note-dialog';
+import { NoteDialog } from '@/features/common/forms/note-dialog';
 import { useFormatter } from '@/features/common/use-formatter';
 
 type MarkNoteDialogProps = { mark: SessionEvent; onClose: () => void };

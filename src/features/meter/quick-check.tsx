@@ -6,11 +6,11 @@ import { Hero } from '@/design-system/hero';
 import { Note } from '@/design-system/note';
 import { StateView } from '@/design-system/state-view';
 import { useApplication } from '@/features/common/application-context';
-import { MicrophoneFailureView } from '@/features/common/microphone-failure-view';
+import { MicrophoneFailureView } from '@/features/common/live/microphone-failure-view';
+import { useFocusedStore } from '@/features/common/live/use-focused-store';
+import { useLevelMonitor } from '@/features/common/live/use-level-monitor';
 import { describeCalibration } from '@/features/common/text/calibration-text';
-import { useFocusedStore } from '@/features/common/use-focused-store';
 import { useFormatter } from '@/features/common/use-formatter';
-import { useLevelMonitor } from '@/features/common/use-level-monitor';
 
 import { LevelFigures } from './level-figures';
 import { LevelReadout } from './level-readout';

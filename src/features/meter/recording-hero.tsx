@@ -2,7 +2,7 @@ import type { PauseReason } from '@/application/recording/recorder';
 import { Hero } from '@/design-system/hero';
 import type { OpenSession } from '@/domain/session/session';
 import { useApplication } from '@/features/common/application-context';
-import { useFocusedStore } from '@/features/common/use-focused-store';
+import { useFocusedStore } from '@/features/common/live/use-focused-store';
 import { useFormatter } from '@/features/common/use-formatter';
 
 import { LevelFigures } from './level-figures';

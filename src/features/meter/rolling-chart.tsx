@@ -4,7 +4,7 @@ import { type LiveStore, RECENT_SAMPLE_COUNT } from '@/application/recording/mea
 import { LevelChart } from '@/design-system/charts/level-chart';
 import { getStandard, type StandardId } from '@/domain/exposure/standard';
 import { listThresholds } from '@/features/common/charts/thresholds';
-import { useFocusedStore } from '@/features/common/use-focused-store';
+import { useFocusedStore } from '@/features/common/live/use-focused-store';
 import { useFormatter } from '@/features/common/use-formatter';
 
 type RollingChartProps = { liveStore: LiveStore; standardId: StandardId };

@@ -11,8 +11,8 @@ import { useHardwareBack } from '@/design-system/use-hardware-back';
 import type { BusinessMode } from '@/domain/business-mode';
 import { getRegionalStandardId } from '@/domain/exposure/regional-standard';
 import { useApplication } from '@/features/common/application-context';
+import { useSave } from '@/features/common/forms/use-save';
 import { useFormatter } from '@/features/common/use-formatter';
-import { useSave } from '@/features/common/use-save';
 
 import { DisclaimerStep } from './disclaimer-step';
 import { ModeStep } from './mode-step';

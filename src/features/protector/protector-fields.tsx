@@ -1,5 +1,5 @@
-import { SegmentedControl } from '@/design-system/segmented-control';
 import { Section } from '@/design-system/section';
+import { SegmentedControl } from '@/design-system/segmented-control';
 import { TextField } from '@/design-system/text-field';
 import {
   getDefaultMethod,
@@ -10,7 +10,7 @@ import {
 } from '@/domain/protector/attenuation';
 import { requiresTypedLceq } from '@/domain/protector/protector-form';
 import type { ProtectorNoise } from '@/domain/protector/protector-noise';
-import { ChoiceRow } from '@/features/common/choice-row';
+import { ChoiceRow } from '@/features/common/forms/choice-row';
 import { useFormatter } from '@/features/common/use-formatter';
 
 import { formatFormula } from './protector-text';

@@ -13,11 +13,11 @@ import type { ProtectorCheck, ProtectorOwner } from '@/domain/protector/protecto
 import type { ProtectorNoise } from '@/domain/protector/protector-noise';
 import { assessProtector } from '@/domain/protector/protector-result';
 import { useApplication } from '@/features/common/application-context';
+import { useDiscardGuard } from '@/features/common/forms/use-discard-guard';
+import { useSave } from '@/features/common/forms/use-save';
 import { goBack } from '@/features/common/go-back';
-import { QueryView } from '@/features/common/query-view';
-import { useDiscardGuard } from '@/features/common/use-discard-guard';
+import { QueryView } from '@/features/common/queries/query-view';
 import { useFormatter } from '@/features/common/use-formatter';
-import { useSave } from '@/features/common/use-save';
 
 import { NrrChoices, RatingFields } from './protector-fields';
 import { ProtectorHero } from './protector-hero';

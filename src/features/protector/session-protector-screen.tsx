@@ -1,5 +1,5 @@
 import { getSessionNoise } from '@/domain/protector/protector-noise';
-import { SessionRoute } from '@/features/common/session-route';
+import { SessionRoute } from '@/features/common/queries/session-route';
 import { useFormatter } from '@/features/common/use-formatter';
 
 import { ProtectorScreen } from './protector-screen';

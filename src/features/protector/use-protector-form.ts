@@ -4,7 +4,7 @@ import { getDefaultMethod, type RatedProtector } from '@/domain/protector/attenu
 import type { ProtectorCheck } from '@/domain/protector/protector-check';
 import { createProtectorFormSchema } from '@/domain/protector/protector-form';
 import type { ProtectorNoise } from '@/domain/protector/protector-noise';
-import { useForm } from '@/features/common/use-form';
+import { useForm } from '@/features/common/forms/use-form';
 import { useFormatter } from '@/features/common/use-formatter';
 
 type Choices = Pick<RatedProtector, 'method' | 'protectorType'>;

@@ -1,6 +1,6 @@
 import type { Translate } from '@/application/localization/create-i18n';
 import type { Tone } from '@/design-system/tokens';
-import { getStatusTone } from '@/features/common/status-tone';
+import { getStatusTone } from '@/features/common/results/status-tone';
 import type { Figure } from '@/features/common/text/figures';
 import type { VerdictText } from '@/features/common/text/verdict-text';
 

@@ -1,8 +1,8 @@
 import { MenuRow } from '@/design-system/menu-row';
 import { useConfirm } from '@/design-system/use-confirm';
 import { useApplication } from '@/features/common/application-context';
+import { useSave } from '@/features/common/forms/use-save';
 import { useFormatter } from '@/features/common/use-formatter';
-import { useSave } from '@/features/common/use-save';
 
 export function DeleteAllDataRow() {
   const { t } = useFormatter();

@@ -3,7 +3,7 @@ import { Section } from '@/design-system/section';
 import { type Language, LANGUAGE_NAMES, LANGUAGES } from '@/domain/language';
 import { CHART_POINT_COUNTS, settingsSchema } from '@/domain/settings';
 import { useApplication, useSettings } from '@/features/common/application-context';
-import { ChoiceRow } from '@/features/common/choice-row';
+import { ChoiceRow } from '@/features/common/forms/choice-row';
 import { useFormatter } from '@/features/common/use-formatter';
 
 import { useUpdateSettings } from './use-update-settings';

@@ -4,8 +4,8 @@ import { MenuRow } from '@/design-system/menu-row';
 import { Section } from '@/design-system/section';
 import { BUSINESS_MODES } from '@/domain/business-mode';
 import { useSettings } from '@/features/common/application-context';
-import { ChoiceRow } from '@/features/common/choice-row';
-import { StandardPicker } from '@/features/common/standard-picker';
+import { ChoiceRow } from '@/features/common/forms/choice-row';
+import { StandardPicker } from '@/features/common/forms/standard-picker';
 import { useFormatter } from '@/features/common/use-formatter';
 
 import { useUpdateSettings } from './use-update-settings';

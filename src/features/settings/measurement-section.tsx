@@ -3,7 +3,7 @@ import { DOSE_THRESHOLDS } from '@/domain/exposure/standard';
 import { SUSTAINED_LEVELS } from '@/domain/session/session-event';
 import { CalibrationRow } from '@/features/calibration/calibration-row';
 import { useSettings } from '@/features/common/application-context';
-import { ChoiceRow } from '@/features/common/choice-row';
+import { ChoiceRow } from '@/features/common/forms/choice-row';
 import { useFormatter } from '@/features/common/use-formatter';
 
 import { listSustainedDurationOptions } from './settings-text';

@@ -7,8 +7,8 @@ import { MenuRow } from '@/design-system/menu-row';
 import { TextField } from '@/design-system/text-field';
 import { optionalTextFieldSchema } from '@/domain/input/field-schemas';
 import { useSettings } from '@/features/common/application-context';
-import { useConfirmDiscard } from '@/features/common/use-confirm-discard';
-import { useForm } from '@/features/common/use-form';
+import { useConfirmDiscard } from '@/features/common/forms/use-confirm-discard';
+import { useForm } from '@/features/common/forms/use-form';
 import { useFormatter } from '@/features/common/use-formatter';
 
 import { useUpdateSettings } from './use-update-settings';

@@ -6,9 +6,9 @@ import { Screen } from '@/design-system/screen';
 import { StateView } from '@/design-system/state-view';
 import { useApplication, useSettings } from '@/features/common/application-context';
 import { goBack } from '@/features/common/go-back';
-import { RecordScreen } from '@/features/common/record-screen';
+import { RecordScreen } from '@/features/common/queries/record-screen';
+import { useQuery } from '@/features/common/queries/use-query';
 import { useFormatter } from '@/features/common/use-formatter';
-import { useQuery } from '@/features/common/use-query';
 
 import { createInitialSetup } from './initial-setup';
 import { SetupFormScreen } from './setup-form-screen';

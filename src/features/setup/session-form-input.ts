@@ -3,7 +3,7 @@ import type * as z from 'zod';
 import type { Formatter } from '@/application/localization/formatter';
 import type { SessionMetadata } from '@/domain/session/session';
 import type { sessionFormSchema } from '@/domain/session/session-form';
-import type { useForm } from '@/features/common/use-form';
+import type { useForm } from '@/features/common/forms/use-form';
 
 export type SessionForm = ReturnType<typeof useForm<typeof sessionFormSchema>>;
 

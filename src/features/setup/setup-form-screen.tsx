@@ -14,10 +14,10 @@ import { StickyActionBar } from '@/design-system/sticky-action-bar';
 import { useHardwareBack } from '@/design-system/use-hardware-back';
 import type { SessionSetup } from '@/domain/session/session';
 import { useApplication } from '@/features/common/application-context';
+import { StandardPicker } from '@/features/common/forms/standard-picker';
+import { useDiscardGuard } from '@/features/common/forms/use-discard-guard';
 import { goBack } from '@/features/common/go-back';
-import { MicrophoneFailureView } from '@/features/common/microphone-failure-view';
-import { StandardPicker } from '@/features/common/standard-picker';
-import { useDiscardGuard } from '@/features/common/use-discard-guard';
+import { MicrophoneFailureView } from '@/features/common/live/microphone-failure-view';
 import { useFormatter } from '@/features/common/use-formatter';
 import { FieldTip } from '@/features/knowledge/field-tip';
 

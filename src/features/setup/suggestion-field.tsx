@@ -6,8 +6,8 @@ import { Gutter } from '@/design-system/gutter';
 import { TextField } from '@/design-system/text-field';
 import { spacing } from '@/design-system/tokens';
 import { useApplication } from '@/features/common/application-context';
+import { useQuery } from '@/features/common/queries/use-query';
 import { useFormatter } from '@/features/common/use-formatter';
-import { useQuery } from '@/features/common/use-query';
 
 import type { SessionForm } from './session-form-input';
 import { listSuggestions, RECENT_VALUE_COUNT } from './suggestions';

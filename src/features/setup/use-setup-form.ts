@@ -4,7 +4,7 @@ import { createAutoName, type NamingFields } from '@/domain/session/auto-name';
 import type { SessionSetup } from '@/domain/session/session';
 import { sessionFormSchema } from '@/domain/session/session-form';
 import { useApplication, useSettings } from '@/features/common/application-context';
-import { useForm } from '@/features/common/use-form';
+import { useForm } from '@/features/common/forms/use-form';
 import { useFormatter } from '@/features/common/use-formatter';
 
 import { toSessionFormInput } from './session-form-input';

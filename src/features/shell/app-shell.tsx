@@ -16,8 +16,8 @@ import {
   useApplication,
   useSettings,
 } from '@/features/common/application-context';
+import { ShowRecoveryOptionsContext } from '@/features/common/recovery/recovery-context';
 import { type PlatformViews, PlatformViewsContext } from '@/features/report/platform-views';
-import { ShowRecoveryOptionsContext } from '@/features/common/recovery-context';
 
 import { ErrorBoundary } from './error-boundary';
 import type { Launcher } from './launcher';

@@ -6,10 +6,10 @@ import { MenuRow } from '@/design-system/menu-row';
 import { Screen } from '@/design-system/screen';
 import { Section } from '@/design-system/section';
 import { StateView } from '@/design-system/state-view';
-import { useHardwareBack } from '@/design-system/use-hardware-back';
 import { useConfirm } from '@/design-system/use-confirm';
+import { useHardwareBack } from '@/design-system/use-hardware-back';
+import { useSave } from '@/features/common/forms/use-save';
 import { useFormatter } from '@/features/common/use-formatter';
-import { useSave } from '@/features/common/use-save';
 import { RestoreScreen } from '@/features/storage/restore-screen';
 
 import type { Launcher } from './launcher';

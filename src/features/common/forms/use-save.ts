@@ -1,8 +1,7 @@
 import { getStorageFailure } from '@/application/ports/storage-error';
 import { useConfirm } from '@/design-system/use-confirm';
-
-import { useFormatter } from './use-formatter';
-import { useOfferRecovery } from './use-offer-recovery';
+import { useOfferRecovery } from '@/features/common/recovery/use-offer-recovery';
+import { useFormatter } from '@/features/common/use-formatter';
 
 /**
  * Returns a function that runs a write and resolves to whether it succeeded. After a failure a

@@ -4,10 +4,10 @@ import { AppText } from '@/design-system/app-text';
 import { Hero } from '@/design-system/hero';
 import { MetricGrid } from '@/design-system/metric-grid';
 import type { Standard } from '@/domain/exposure/standard';
+import type { VerdictText } from '@/features/common/text/verdict-text';
+import { useFormatter } from '@/features/common/use-formatter';
 
 import { getStatusTone } from './status-tone';
-import type { VerdictText } from './text/verdict-text';
-import { useFormatter } from './use-formatter';
 
 type VerdictHeroProps = {
   verdict: VerdictText;

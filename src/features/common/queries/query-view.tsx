@@ -2,9 +2,9 @@ import { type ReactNode, use } from 'react';
 
 import { LoadingView } from '@/design-system/loading-view';
 import { StateView } from '@/design-system/state-view';
+import { ShowRecoveryOptionsContext } from '@/features/common/recovery/recovery-context';
+import { useFormatter } from '@/features/common/use-formatter';
 
-import { ShowRecoveryOptionsContext } from './recovery-context';
-import { useFormatter } from './use-formatter';
 import type { Query } from './use-query';
 
 type QueryViewProps<Data> = { query: Query<Data>; children: (data: Data) => ReactNode };

@@ -3,10 +3,10 @@ import * as z from 'zod';
 import { Dialog, type DialogOptions } from '@/design-system/dialog';
 import { TextField } from '@/design-system/text-field';
 import { optionalTextFieldSchema } from '@/domain/input/field-schemas';
+import { useFormatter } from '@/features/common/use-formatter';
 
 import { useConfirmDiscard } from './use-confirm-discard';
 import { useForm } from './use-form';
-import { useFormatter } from './use-formatter';
 import { useSave } from './use-save';
 
 const noteFormSchema = z.object({ note: optionalTextFieldSchema });

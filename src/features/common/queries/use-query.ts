@@ -2,8 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { getStorageFailure, type StorageFailure } from '@/application/ports/storage-error';
-
-import { useApplication } from './application-context';
+import { useApplication } from '@/features/common/application-context';
 
 type QueryState<Data> =
   | { status: 'loading' }

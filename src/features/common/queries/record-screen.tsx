@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { Header } from '@/design-system/header';
 import { Screen } from '@/design-system/screen';
 import { StateView } from '@/design-system/state-view';
+import { goBack } from '@/features/common/go-back';
+import { useFormatter } from '@/features/common/use-formatter';
 
-import { goBack } from './go-back';
 import { QueryView } from './query-view';
-import { useFormatter } from './use-formatter';
 import type { Query } from './use-query';
 
 type RecordScreenProps<Data> = {

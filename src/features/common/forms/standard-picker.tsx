@@ -1,7 +1,7 @@
 import { getStandard, STANDARD_IDS, type StandardId } from '@/domain/exposure/standard';
+import { useFormatter } from '@/features/common/use-formatter';
 
 import { ChoiceRow } from './choice-row';
-import { useFormatter } from './use-formatter';
 
 type StandardPickerProps = {
   title: string;

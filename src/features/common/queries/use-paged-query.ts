@@ -2,8 +2,8 @@ import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { Page } from '@/application/ports/storage';
+import { useApplication } from '@/features/common/application-context';
 
-import { useApplication } from './application-context';
 import { PAGE_SIZE } from './page-size';
 import { type Query, useQuery } from './use-query';
 

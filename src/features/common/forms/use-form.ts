@@ -3,9 +3,8 @@ import type { TextInput } from 'react-native';
 import type * as z from 'zod';
 
 import { parseForm } from '@/domain/input/field-schemas';
-
-import { describeFieldError } from './text/field-error-text';
-import { useFormatter } from './use-formatter';
+import { describeFieldError } from '@/features/common/text/field-error-text';
+import { useFormatter } from '@/features/common/use-formatter';
 
 /**
  * Holds the typed text of a form whose fields `schema` declares. Errors appear at the first

@@ -2,8 +2,8 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 
 import type { MeasurementRules } from '@/application/recording/measurement';
+import { useApplication, useSettings } from '@/features/common/application-context';
 
-import { useApplication, useSettings } from './application-context';
 import { useFocusedStore } from './use-focused-store';
 
 /** The monitor shows no shift figures, so this value has no visible effect. */

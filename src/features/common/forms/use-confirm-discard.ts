@@ -1,6 +1,5 @@
 import { useConfirm } from '@/design-system/use-confirm';
-
-import { useFormatter } from './use-formatter';
+import { useFormatter } from '@/features/common/use-formatter';
 
 /** Returns a function that calls `onDiscard`, after a question if there is unsaved input. */
 export function useConfirmDiscard(hasChanges: boolean): (onDiscard: () => void) => Promise<void> {

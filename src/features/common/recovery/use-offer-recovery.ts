@@ -1,9 +1,9 @@
 import { use } from 'react';
 
 import { useConfirm } from '@/design-system/use-confirm';
+import { useFormatter } from '@/features/common/use-formatter';
 
 import { ShowRecoveryOptionsContext } from './recovery-context';
-import { useFormatter } from './use-formatter';
 
 /** Returns a function that reports corruption in a dialog, which leads to the recovery options. */
 export function useOfferRecovery(): (title: string) => Promise<void> {

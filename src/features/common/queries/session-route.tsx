@@ -2,10 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 
 import type { Session } from '@/domain/session/session';
+import { useApplication } from '@/features/common/application-context';
+import { useFormatter } from '@/features/common/use-formatter';
 
-import { useApplication } from './application-context';
 import { RecordScreen } from './record-screen';
-import { useFormatter } from './use-formatter';
 import { useQuery } from './use-query';
 
 type SessionRouteProps = { title: string; children: (session: Session) => ReactNode };

@@ -1,10 +1,14 @@
 import { useState } from 'react';
 
 import { Metric } from '@/design-system/metric';
+import {
+  type Figure,
+  type FigureId,
+  getFigure,
+  type SessionResult,
+} from '@/features/common/text/figures';
+import { useFormatter } from '@/features/common/use-formatter';
 import { type Term, TermSheet } from '@/features/knowledge/term-sheet';
-
-import { type Figure, type FigureId, getFigure, type SessionResult } from './text/figures';
-import { useFormatter } from './use-formatter';
 
 /** Max, Min and Duration need no explanation. */
 const FIGURE_TERMS: Partial<Record<FigureId, Term>> = {

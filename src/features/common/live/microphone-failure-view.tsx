@@ -2,9 +2,8 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { MicrophoneFailure } from '@/application/ports/level-source';
 import { StateView } from '@/design-system/state-view';
-
-import { useApplication } from './application-context';
-import { useFormatter } from './use-formatter';
+import { useApplication } from '@/features/common/application-context';
+import { useFormatter } from '@/features/common/use-formatter';
 
 type MicrophoneFailureViewProps = {
   failure: MicrophoneFailure;
