@@ -1,4 +1,4 @@
-import { loadSessionDetail } from '@/features/detail/load-session-detail';
+import { loadSessionDetail } from '@/features/common/queries/load-session-detail';
 import { addScriptedSession, type SessionScript } from '@dev/sample-data/add-scripted-session';
 
 import { openTestApplication } from './open-test-application';

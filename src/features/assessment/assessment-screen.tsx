@@ -20,11 +20,11 @@ import { useApplication } from '@/features/common/application-context';
 import { StandardPicker } from '@/features/common/forms/standard-picker';
 import { useSave } from '@/features/common/forms/use-save';
 import { goBack } from '@/features/common/go-back';
+import { AssessmentRoute } from '@/features/common/queries/assessment-route';
 import { useFormatter } from '@/features/common/use-formatter';
 import { ProtectorRow } from '@/features/protector/protector-row';
 
 import { AssessmentMenu } from './assessment-menu';
-import { AssessmentRoute } from './assessment-route';
 import { describeDailyVerdict } from './assessment-text';
 import { DailyResult } from './daily-result';
 

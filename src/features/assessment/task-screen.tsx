@@ -15,9 +15,9 @@ import { useApplication } from '@/features/common/application-context';
 import { useDiscardGuard } from '@/features/common/forms/use-discard-guard';
 import { useSave } from '@/features/common/forms/use-save';
 import { goBack } from '@/features/common/go-back';
+import { AssessmentRoute } from '@/features/common/queries/assessment-route';
 import { useFormatter } from '@/features/common/use-formatter';
 
-import { AssessmentRoute } from './assessment-route';
 import { TaskDurationFields } from './task-duration-fields';
 import { TaskSourceFields } from './task-source-fields';
 import { useTaskForm } from './use-task-form';

@@ -6,12 +6,12 @@ import { SectionHeader } from '@/design-system/section-header';
 import { spacing } from '@/design-system/tokens';
 import { getStandard } from '@/domain/exposure/standard';
 import type { SessionEvent } from '@/domain/session/session-event';
+import type { SessionDetail } from '@/features/common/queries/load-session-detail';
 import { describeVerdict } from '@/features/common/text/verdict-text';
 import { useFormatter } from '@/features/common/use-formatter';
 
 import { EventPreview } from './event-preview';
 import { FactSections } from './fact-sections';
-import type { SessionDetail } from './load-session-detail';
 import { NextSteps } from './next-steps';
 import { ResultSummary } from './result-summary';
 import { RoomSection } from './room-section';

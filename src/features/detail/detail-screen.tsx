@@ -2,15 +2,15 @@ import { useState } from 'react';
 
 import { Screen } from '@/design-system/screen';
 import { goBack } from '@/features/common/go-back';
+import type { SessionDetail } from '@/features/common/queries/load-session-detail';
 import { RecordScreen } from '@/features/common/queries/record-screen';
+import { SaveErrorBanner } from '@/features/common/recovery/save-error-banner';
+import { useDeleteSession } from '@/features/common/use-delete-session';
 import { useFormatter } from '@/features/common/use-formatter';
-import { SaveErrorBanner } from '@/features/storage/save-error-banner';
 
 import { DetailContent } from './detail-content';
 import { DetailHeader } from './detail-header';
 import { ExportBar } from './export-bar';
-import type { SessionDetail } from './load-session-detail';
-import { useDeleteSession } from './use-delete-session';
 import { useSessionDetail } from './use-session-detail';
 
 export function DetailScreen() {

@@ -11,7 +11,7 @@ import { useFormatter } from '@/features/common/use-formatter';
 import { EditNoteDialog } from './edit-note-dialog';
 import { EventRow } from './event-row';
 import { describeEventCounts } from './event-text';
-import type { SessionDetail } from './load-session-detail';
+import type { SessionDetail } from '@/features/common/queries/load-session-detail';
 import { StyleSheet } from 'react-native';
 import { spacing } from '@/design-system/tokens';
 

@@ -5,10 +5,10 @@ import { IconButton } from '@/design-system/icon-button';
 import { MenuRow } from '@/design-system/menu-row';
 import { colors, spacing, type Tone } from '@/design-system/tokens';
 import type { EventType, SessionEvent } from '@/domain/session/session-event';
+import type { SessionDetail } from '@/features/common/queries/load-session-detail';
 import { useFormatter } from '@/features/common/use-formatter';
 
 import { describeEvent } from './event-text';
-import type { SessionDetail } from './load-session-detail';
 
 const APPEARANCES: Record<EventType, { icon: IconName; iconTone?: Tone }> = {
   breachStart: { icon: 'alert', iconTone: 'overLimit' },

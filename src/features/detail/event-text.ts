@@ -6,8 +6,7 @@ import {
   LISTED_EVENT_TYPES,
   type SessionEvent,
 } from '@/domain/session/session-event';
-
-import type { SessionDetail } from './load-session-detail';
+import type { SessionDetail } from '@/features/common/queries/load-session-detail';
 
 export type EventFilter = 'all' | (typeof LISTED_EVENT_TYPES)[number];
 

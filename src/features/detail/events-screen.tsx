@@ -10,6 +10,7 @@ import { colors, sizes, spacing } from '@/design-system/tokens';
 import { LISTED_EVENT_TYPES, type SessionEvent } from '@/domain/session/session-event';
 import { useApplication } from '@/features/common/application-context';
 import { goBack } from '@/features/common/go-back';
+import type { SessionDetail } from '@/features/common/queries/load-session-detail';
 import { QueryView } from '@/features/common/queries/query-view';
 import { RecordScreen } from '@/features/common/queries/record-screen';
 import { usePagedQuery } from '@/features/common/queries/use-paged-query';
@@ -18,7 +19,6 @@ import { useFormatter } from '@/features/common/use-formatter';
 import { EditNoteDialog } from './edit-note-dialog';
 import { EventRow } from './event-row';
 import { type EventFilter, listEventFilters } from './event-text';
-import type { SessionDetail } from './load-session-detail';
 import { Timeline } from './timeline';
 import { useSessionDetail } from './use-session-detail';
 

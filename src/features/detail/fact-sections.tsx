@@ -2,10 +2,14 @@ import { router } from 'expo-router';
 
 import { KeyValueRow } from '@/design-system/key-value-row';
 import { Section } from '@/design-system/section';
+import type { SessionDetail } from '@/features/common/queries/load-session-detail';
+import {
+  type FactRow,
+  listMeasurementRows,
+  listMetadataRows,
+  listQualityRows,
+} from '@/features/common/text/fact-rows';
 import { useFormatter } from '@/features/common/use-formatter';
-
-import { type FactRow, listMeasurementRows, listMetadataRows, listQualityRows } from './fact-rows';
-import type { SessionDetail } from './load-session-detail';
 
 function renderRows(rows: FactRow[]) {
   return rows.map((row) => <KeyValueRow key={row.label} {...row} />);

@@ -3,10 +3,13 @@ import { View } from 'react-native';
 import { AppText } from '@/design-system/app-text';
 import { LevelChart } from '@/design-system/charts/level-chart';
 import type { SessionEvent } from '@/domain/session/session-event';
+import {
+  createTimelineChart,
+  describeResolution,
+  getEventSpan,
+} from '@/features/common/charts/timeline-chart';
+import type { SessionDetail } from '@/features/common/queries/load-session-detail';
 import { useFormatter } from '@/features/common/use-formatter';
-
-import type { SessionDetail } from './load-session-detail';
-import { createTimelineChart, describeResolution, getEventSpan } from './timeline-chart';
 
 type TimelineProps = { detail: SessionDetail; selectedEvent: SessionEvent | null };
 

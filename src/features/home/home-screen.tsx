@@ -12,8 +12,8 @@ import { useApplication } from '@/features/common/application-context';
 import { NoticeBanners } from '@/features/common/notice-banners';
 import { QueryView } from '@/features/common/queries/query-view';
 import { useQuery } from '@/features/common/queries/use-query';
+import { SaveErrorBanner } from '@/features/common/recovery/save-error-banner';
 import { useFormatter } from '@/features/common/use-formatter';
-import { SaveErrorBanner } from '@/features/storage/save-error-banner';
 
 import { CompareBar } from './compare-bar';
 import { EmptyListView } from './empty-list-view';

@@ -10,8 +10,8 @@ import { SwipeToDelete } from '@/design-system/swipe-to-delete';
 import { useIsNarrow } from '@/design-system/use-is-stacked';
 import type { Session } from '@/domain/session/session';
 import { getStatusTone } from '@/features/common/results/status-tone';
+import { useDeleteSession } from '@/features/common/use-delete-session';
 import { useFormatter } from '@/features/common/use-formatter';
-import { useDeleteSession } from '@/features/detail/use-delete-session';
 
 import { describeSessionRow } from './session-row-text';
 

@@ -8,8 +8,8 @@ import { Note } from '@/design-system/note';
 import { Screen } from '@/design-system/screen';
 import { spacing } from '@/design-system/tokens';
 import { goBack } from '@/features/common/go-back';
+import { NotFoundScreen } from '@/features/common/not-found-screen';
 import { useFormatter } from '@/features/common/use-formatter';
-import { NotFoundScreen } from '@/features/shell/not-found-screen';
 
 import { ArticleBody } from './article-body';
 import { ArticleSection } from './article-section';

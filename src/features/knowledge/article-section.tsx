@@ -1,9 +1,9 @@
 import type { IconName } from '@/design-system/icon';
 import { MenuRow } from '@/design-system/menu-row';
 import { Section } from '@/design-system/section';
+import { openArticle } from '@/features/common/help/open-article';
 
 import type { Article, ArticleTag } from './articles';
-import { openArticle } from './open-article';
 
 const TAG_ICONS: Record<ArticleTag, IconName> = {
   basics: 'waveform',

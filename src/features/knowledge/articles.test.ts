@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
 import { LANGUAGES } from '@/domain/language';
+import { TERMS_ARTICLE_ID, TIP_ARTICLE_IDS } from '@/features/common/help/article-ids';
 
-import { TERMS_ARTICLE_ID, TIP_ARTICLE_IDS } from './article-ids';
 import {
   applyTranslations,
   type Article,

@@ -10,10 +10,10 @@ import { spacing } from '@/design-system/tokens';
 import { useIsStacked } from '@/design-system/use-is-stacked';
 import type { OpenSession } from '@/domain/session/session';
 import { useApplication } from '@/features/common/application-context';
+import { TermSheet } from '@/features/common/help/term-sheet';
 import { useFocusedStore } from '@/features/common/live/use-focused-store';
 import { describeCalibration } from '@/features/common/text/calibration-text';
 import { useFormatter } from '@/features/common/use-formatter';
-import { TermSheet } from '@/features/knowledge/term-sheet';
 
 import { LiveFigure } from './live-figure';
 

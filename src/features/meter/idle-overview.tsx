@@ -5,12 +5,12 @@ import { Hero } from '@/design-system/hero';
 import { MenuRow } from '@/design-system/menu-row';
 import { Section } from '@/design-system/section';
 import { getStandard } from '@/domain/exposure/standard';
-import { CalibrationRow } from '@/features/calibration/calibration-row';
 import { useSettings } from '@/features/common/application-context';
+import { CalibrationRow } from '@/features/common/calibration-row';
+import { FieldTip } from '@/features/common/help/field-tip';
 import { NoticeBanners } from '@/features/common/notice-banners';
+import { SaveErrorBanner } from '@/features/common/recovery/save-error-banner';
 import { useFormatter } from '@/features/common/use-formatter';
-import { FieldTip } from '@/features/knowledge/field-tip';
-import { SaveErrorBanner } from '@/features/storage/save-error-banner';
 
 /** What happened to the last recording, and the set-up that the next one will use. */
 export function IdleOverview() {

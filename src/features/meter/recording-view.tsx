@@ -12,8 +12,8 @@ import { spacing } from '@/design-system/tokens';
 import { getStandard } from '@/domain/exposure/standard';
 import type { OpenSession } from '@/domain/session/session';
 import { useApplication } from '@/features/common/application-context';
+import { SaveErrorBanner } from '@/features/common/recovery/save-error-banner';
 import { useFormatter } from '@/features/common/use-formatter';
-import { SaveErrorBanner } from '@/features/storage/save-error-banner';
 
 import { DisclaimerFooter } from './disclaimer-footer';
 import { ExposureBand } from './exposure-band';

@@ -1,8 +1,8 @@
 import { Screen } from '@/design-system/screen';
 import { StateView } from '@/design-system/state-view';
 import { getAssessmentNoise } from '@/domain/protector/protector-noise';
-import { AssessmentRoute } from '@/features/assessment/assessment-route';
 import { goBack } from '@/features/common/go-back';
+import { AssessmentRoute } from '@/features/common/queries/assessment-route';
 import { useFormatter } from '@/features/common/use-formatter';
 
 import { ProtectorHeader, ProtectorScreen } from './protector-screen';

@@ -1,7 +1,7 @@
 import type { Formatter } from '@/application/localization/formatter';
 import { getStandard, getThresholdDb } from '@/domain/exposure/standard';
+import { getPelDoseRow, listQualityRows } from '@/features/common/text/fact-rows';
 import { listStandardParameters } from '@/features/common/text/standard-parameters';
-import { getPelDoseRow, listQualityRows } from '@/features/detail/fact-rows';
 
 import { html, type Html } from './html';
 import type { SessionReport } from './load-session-report';

@@ -1,7 +1,10 @@
 import type { Application } from '@/application/application';
 import type { ProtectorCheck } from '@/domain/protector/protector-check';
 import { LISTED_EVENT_TYPES, type SessionEvent } from '@/domain/session/session-event';
-import { loadSessionDetail, type SessionDetail } from '@/features/detail/load-session-detail';
+import {
+  loadSessionDetail,
+  type SessionDetail,
+} from '@/features/common/queries/load-session-detail';
 
 /** Marks do not count towards this limit: every mark is printed. */
 export const MAX_PRINTED_EVENT_COUNT = 50;

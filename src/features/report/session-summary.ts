@@ -1,20 +1,20 @@
 import type { Formatter } from '@/application/localization/formatter';
 import { getStandard, type Standard } from '@/domain/exposure/standard';
 import type { Session } from '@/domain/session/session';
+import { createTimelineChart } from '@/features/common/charts/timeline-chart';
 import { describeCalibration } from '@/features/common/text/calibration-text';
+import { describeTimeRange } from '@/features/common/text/fact-rows';
 import { type Figure, type FigureId, getFigure } from '@/features/common/text/figures';
 import { describeVerdict } from '@/features/common/text/verdict-text';
-import { describeTimeRange } from '@/features/detail/fact-rows';
-import { createTimelineChart } from '@/features/detail/timeline-chart';
 
 import type { Html, HtmlContent } from './html';
-import { renderLevelDistributionSection } from './level-distribution-section';
 import {
   listThresholdLegendEntries,
   renderLevelChart,
   renderMarkBadge,
   renderPauseSymbol,
 } from './level-chart-svg';
+import { renderLevelDistributionSection } from './level-distribution-section';
 import type { SessionReport } from './load-session-report';
 import { getContentHeightPx, getContentWidthPx } from './paper';
 import type { ReportContext } from './report-document';

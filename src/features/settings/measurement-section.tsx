@@ -1,8 +1,8 @@
 import { Section } from '@/design-system/section';
 import { DOSE_THRESHOLDS } from '@/domain/exposure/standard';
 import { SUSTAINED_LEVELS } from '@/domain/session/session-event';
-import { CalibrationRow } from '@/features/calibration/calibration-row';
 import { useSettings } from '@/features/common/application-context';
+import { CalibrationRow } from '@/features/common/calibration-row';
 import { ChoiceRow } from '@/features/common/forms/choice-row';
 import { useFormatter } from '@/features/common/use-formatter';
 

@@ -17,9 +17,9 @@ import { useApplication } from '@/features/common/application-context';
 import { StandardPicker } from '@/features/common/forms/standard-picker';
 import { useDiscardGuard } from '@/features/common/forms/use-discard-guard';
 import { goBack } from '@/features/common/go-back';
+import { FieldTip } from '@/features/common/help/field-tip';
 import { MicrophoneFailureView } from '@/features/common/live/microphone-failure-view';
 import { useFormatter } from '@/features/common/use-formatter';
-import { FieldTip } from '@/features/knowledge/field-tip';
 
 import { RoomTargetRow } from './room-target-row';
 import { SessionFields } from './session-fields';

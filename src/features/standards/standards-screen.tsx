@@ -8,8 +8,8 @@ import { SegmentedControl } from '@/design-system/segmented-control';
 import { getStandard, STANDARD_IDS, type StandardId } from '@/domain/exposure/standard';
 import { useApplication, useSettings } from '@/features/common/application-context';
 import { goBack } from '@/features/common/go-back';
+import { NotFoundScreen } from '@/features/common/not-found-screen';
 import { useFormatter } from '@/features/common/use-formatter';
-import { NotFoundScreen } from '@/features/shell/not-found-screen';
 
 import { StandardDetails } from './standard-details';
 import { StandardsOverview } from './standards-overview';

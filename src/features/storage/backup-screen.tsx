@@ -14,11 +14,11 @@ import { Section } from '@/design-system/section';
 import { spacing } from '@/design-system/tokens';
 import { useApplication, useSettings } from '@/features/common/application-context';
 import { goBack } from '@/features/common/go-back';
+import { SaveErrorBanner } from '@/features/common/recovery/save-error-banner';
 import { useFormatter } from '@/features/common/use-formatter';
 import { useExport } from '@/features/export/use-export';
 
 import { RestoreScreen } from './restore-screen';
-import { SaveErrorBanner } from './save-error-banner';
 
 /** A backup would miss data that is only in memory, and a restore would delay its writes. */
 function useBlockingReason(): 'recording' | 'unsaved' | null {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Metric } from '@/design-system/metric';
+import { type Term, TermSheet } from '@/features/common/help/term-sheet';
 import {
   type Figure,
   type FigureId,
@@ -8,7 +9,6 @@ import {
   type SessionResult,
 } from '@/features/common/text/figures';
 import { useFormatter } from '@/features/common/use-formatter';
-import { type Term, TermSheet } from '@/features/knowledge/term-sheet';
 
 /** Max, Min and Duration need no explanation. */
 const FIGURE_TERMS: Partial<Record<FigureId, Term>> = {

@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import { useStore } from 'zustand';
 
 import { MenuRow } from '@/design-system/menu-row';
-import { useApplication } from '@/features/common/application-context';
 import { describeActiveCalibration } from '@/features/common/text/calibration-text';
-import { useFormatter } from '@/features/common/use-formatter';
+
+import { useApplication } from './application-context';
+import { useFormatter } from './use-formatter';
 
 /** Shows the active calibration and opens its screen. */
 export function CalibrationRow() {

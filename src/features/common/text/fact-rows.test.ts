@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 
 import { createFormatter, type Formatter } from '@/application/localization/formatter';
+import { type SessionDetail } from '@/features/common/queries/load-session-detail';
 import { expandSegments, type SessionScript } from '@dev/sample-data/add-scripted-session';
 import { loadScriptedDetail } from '@test/support/load-scripted-detail';
 
 import { listMeasurementRows, listMetadataRows, listQualityRows } from './fact-rows';
-import { type SessionDetail } from './load-session-detail';
 
 const formatter = createFormatter('en');
 const PEL_LABEL = 'PEL dose (from 90 dB)';

@@ -3,9 +3,10 @@ import { type ReactNode, useCallback } from 'react';
 
 import type { Assessment } from '@/domain/assessment/assessment';
 import { useApplication } from '@/features/common/application-context';
-import { RecordScreen } from '@/features/common/queries/record-screen';
-import { useQuery } from '@/features/common/queries/use-query';
 import { useFormatter } from '@/features/common/use-formatter';
+
+import { RecordScreen } from './record-screen';
+import { useQuery } from './use-query';
 
 type AssessmentRouteProps = { title: string; children: (assessment: Assessment) => ReactNode };
 

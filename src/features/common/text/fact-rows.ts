@@ -4,10 +4,10 @@ import { projectDosePct } from '@/domain/exposure/dose';
 import { isTooShortForTwa } from '@/domain/exposure/shift-exposure';
 import { getStandard } from '@/domain/exposure/standard';
 import type { Session } from '@/domain/session/session';
-import { describeCalibration } from '@/features/common/text/calibration-text';
-import { type FigureId, getFigure } from '@/features/common/text/figures';
+import type { SessionDetail } from '@/features/common/queries/load-session-detail';
 
-import type { SessionDetail } from './load-session-detail';
+import { describeCalibration } from './calibration-text';
+import { type FigureId, getFigure } from './figures';
 
 export type FactRow = { label: string; value: string; tone?: Tone };
 

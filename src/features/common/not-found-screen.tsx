@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 
 import { Screen } from '@/design-system/screen';
 import { StateView } from '@/design-system/state-view';
-import { useFormatter } from '@/features/common/use-formatter';
+
+import { useFormatter } from './use-formatter';
 
 export function NotFoundScreen() {
   const { t } = useFormatter();

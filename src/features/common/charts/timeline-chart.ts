@@ -3,9 +3,9 @@ import type { TimeSpan, TracePoint } from '@/design-system/charts/level-chart-ge
 import { getStandard } from '@/domain/exposure/standard';
 import { createSessionClock } from '@/domain/session/clock-time';
 import type { SessionEvent } from '@/domain/session/session-event';
-import { listThresholds } from '@/features/common/charts/thresholds';
+import type { SessionDetail } from '@/features/common/queries/load-session-detail';
 
-import type { SessionDetail } from './load-session-detail';
+import { listThresholds } from './thresholds';
 
 /** Under this duration, neighbouring axis labels could show the same minute. */
 const MINUTE_LABELS_MIN_DURATION_SEC = 6 * 60;

@@ -1,9 +1,10 @@
 import { useConfirm } from '@/design-system/use-confirm';
 import { useToast } from '@/design-system/use-toast';
 import type { Session } from '@/domain/session/session';
-import { useApplication } from '@/features/common/application-context';
 import { useSave } from '@/features/common/forms/use-save';
-import { useFormatter } from '@/features/common/use-formatter';
+
+import { useApplication } from './application-context';
+import { useFormatter } from './use-formatter';
 
 type DeletableSession = Pick<Session, 'id' | 'name'>;
 

@@ -5,8 +5,9 @@ import { useStore } from 'zustand';
 import { Banner } from '@/design-system/banner';
 import { useToast } from '@/design-system/use-toast';
 import { useApplication } from '@/features/common/application-context';
-import { ShowRecoveryOptionsContext } from '@/features/common/recovery/recovery-context';
 import { useFormatter } from '@/features/common/use-formatter';
+
+import { ShowRecoveryOptionsContext } from './recovery-context';
 
 /** Shown for as long as measured data exists only in memory. It cannot be dismissed. */
 export function SaveErrorBanner() {
