@@ -1,1 +1,1 @@
-export { EditScreen as default } from '@/features/detail/edit-screen';
+export { EditSessionScreen as default } from '@/features/setup/edit-session-screen';

@@ -16,14 +16,14 @@ import { useSave } from '@/features/common/forms/use-save';
 import { goBack } from '@/features/common/go-back';
 import { SessionRoute } from '@/features/common/queries/session-route';
 import { useFormatter } from '@/features/common/use-formatter';
-import { RoomTargetRow } from '@/features/setup/room-target-row';
-import { SessionFields } from '@/features/setup/session-fields';
-import { SessionFormError } from '@/features/setup/session-form-error';
-import { toSessionFormInput } from '@/features/setup/session-form-input';
 
+import { RoomTargetRow } from './room-target-row';
+import { SessionFields } from './session-fields';
+import { SessionFormError } from './session-form-error';
+import { toSessionFormInput } from './session-form-input';
 import { describeShiftChange } from './shift-change-text';
 
-export function EditScreen() {
+export function EditSessionScreen() {
   const { t } = useFormatter();
   return (
     <SessionRoute title={t('detail:edit.title')}>
