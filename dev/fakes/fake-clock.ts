@@ -7,8 +7,10 @@ type FakeClock = Clock & {
   setUtcOffsetMin: (utcOffsetMin: number) => void;
 };
 
-export function createFakeClock(startTime = '2027-01-11T09:30:00Z'): FakeClock {
-  let epochMs = Date.parse(startTime);
+const START_TIME = '2027-01-11T09:30:00Z';
+
+export function createFakeClock(): FakeClock {
+  let epochMs = Date.parse(START_TIME);
   let monotonicMs = 0;
   let utcOffsetMin = 0;
 

@@ -15,7 +15,7 @@ const CSV: FileType = {
   uti: 'public.comma-separated-values-text',
 };
 
-export type ExportFailure = 'storageFull' | 'corrupt' | 'timeout' | 'writeFailed' | 'shareFailed';
+type ExportFailure = 'storageFull' | 'corrupt' | 'timeout' | 'writeFailed' | 'shareFailed';
 
 /** `completed` includes a cancelled share, which no platform reports. `busy` changed nothing. */
 export type ExportResult = 'completed' | 'busy' | ExportFailure;

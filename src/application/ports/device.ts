@@ -7,7 +7,7 @@ export type Clock = {
   getUtcOffsetMin: () => number;
 };
 
-export type DeviceInfo = { deviceModel: string; osVersion: string; appVersion: string };
+type DeviceInfo = { deviceModel: string; osVersion: string; appVersion: string };
 
 export type DeviceLocale = {
   /** BCP 47 tags in the user's order of preference. */

@@ -4,8 +4,7 @@ export const VERDICTS = ['ok', 'action', 'overLimit'] as const;
 export type Verdict = (typeof VERDICTS)[number];
 
 /** What users see. An inconclusive `ok` verdict is never presented as "OK". */
-export const RESULT_STATUSES = [...VERDICTS, 'inconclusive'] as const;
-export type ResultStatus = (typeof RESULT_STATUSES)[number];
+export type ResultStatus = Verdict | 'inconclusive';
 
 export type ExposureLevels = {
   twaDb: number | null;

@@ -9,7 +9,7 @@ export const PROTECTOR_METHODS = [...NRR_METHODS, 'snr', 'nrrsf'] as const;
 export type ProtectorMethod = (typeof PROTECTOR_METHODS)[number];
 
 export const PROTECTOR_TYPES = ['earmuffs', 'formablePlugs', 'otherPlugs'] as const;
-export type ProtectorType = (typeof PROTECTOR_TYPES)[number];
+type ProtectorType = (typeof PROTECTOR_TYPES)[number];
 
 export type RatedProtector = {
   method: ProtectorMethod;

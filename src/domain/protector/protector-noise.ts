@@ -8,7 +8,7 @@ import { decideVerdict, type ExposureLevels } from '@/domain/exposure/verdict';
 import type { Session } from '@/domain/session/session';
 
 /** Why a level that meets the target still does not show that a protector is adequate. */
-export type ProtectorCaveat = 'overload' | 'tooShort' | 'peak';
+type ProtectorCaveat = 'overload' | 'tooShort' | 'peak';
 
 /**
  * The noise while a protector is worn. It is an Leq and not the TWA, which a dose threshold, a
