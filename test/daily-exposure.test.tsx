@@ -76,12 +76,16 @@ it('refuses a day over 16 h and keeps the input', async () => {
   expect((await app.application.assessments.findAssessment('welder'))?.tasks).toHaveLength(1);
 });
 
-it('edits a task in place, then deletes it', async () => {
+it('edits a task in place', async () => {
   await renderApp({ url: '/assessment/welder', seed: addWelder });
   await press(/^Grinding, /);
   await fill('Hours a day', '1');
   await press('Save');
   expect(screen.getByLabelText('Daily dose 50 %')).toBeOnTheScreen();
+});
+
+it('deletes a task', async () => {
+  await renderApp({ url: '/assessment/welder', seed: addWelder });
 
   await press(/^Grinding, /);
   await press('Delete task');
@@ -89,7 +93,7 @@ it('edits a task in place, then deletes it', async () => {
   expect(screen.getByText('No tasks yet')).toBeOnTheScreen();
 });
 
-it('renames an assessment, then deletes it', async () => {
+it('renames an assessment', async () => {
   await renderApp({ url: '/assessments', seed: addWelder });
   await navigate('/assessment/welder');
   await press('More actions');
@@ -97,6 +101,11 @@ it('renames an assessment, then deletes it', async () => {
   await fill('Job or person', 'Fitter');
   await press('Save');
   expect(screen.getByRole('heading', { name: 'Fitter' })).toBeOnTheScreen();
+});
+
+it('deletes an assessment', async () => {
+  await renderApp({ url: '/assessments', seed: addWelder });
+  await navigate('/assessment/welder');
 
   await press('More actions');
   await press('Delete');

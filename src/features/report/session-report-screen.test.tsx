@@ -15,16 +15,23 @@ async function renderPreview(regionCode = 'GB') {
   return services.exportState;
 }
 
-it('prints the previewed document, in the chosen language and on the paper of the region', async () => {
-  const exportState = await renderPreview('US');
+it('prints the previewed document in the chosen language', async () => {
+  const exportState = await renderPreview();
   await press('Report language');
   await press(/^Deutsch/);
   await press('Share PDF');
 
-  const { html, paper } = requireValue(exportState.printedDocuments[0]);
+  const { html } = requireValue(exportState.printedDocuments[0]);
   expect(html).toContain('<html lang="de">');
   expect(screen.getByLabelText('Report pages').props.children).toBe(html);
-  expect(paper).toMatchObject({ widthPt: 612, heightPt: 792 });
+});
+
+it('prints on the paper of the region', async () => {
+  const exportState = await renderPreview('US');
+
+  await press('Share PDF');
+
+  expect(exportState.printedDocuments[0]?.paper).toMatchObject({ widthPt: 612, heightPt: 792 });
 });
 
 it('asks for free space when storage is full, and shares on a retry', async () => {
