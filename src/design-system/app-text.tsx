@@ -60,6 +60,7 @@ export function AppText({
 
   return (
     <Text
+      lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
