@@ -8,6 +8,7 @@ import { assessDailyExposure } from '@/domain/assessment/daily-exposure';
 import { getStandard } from '@/domain/exposure/standard';
 import { getResultStatus } from '@/domain/exposure/verdict';
 import { getStatusTone } from '@/features/common/results/status-tone';
+import { describeFigure } from '@/features/common/text/figures';
 import { useFormatter } from '@/features/common/use-formatter';
 
 import { listDailyFigures } from './assessment-text';
@@ -28,7 +29,6 @@ export function AssessmentRow({ assessment }: { assessment: Assessment }) {
         ]
       : [t('assessment:tasks.emptyTitle')]),
   ];
-  const spokenFigures = figures.map(({ label, value, unit }) => [label, value, unit].join(' '));
 
   return (
     <DataRow
@@ -36,7 +36,7 @@ export function AssessmentRow({ assessment }: { assessment: Assessment }) {
       title={assessment.name}
       badgeLabel={badgeLabel}
       caption={details.join(' · ')}
-      accessibilityLabel={[assessment.name, badgeLabel, ...details, ...spokenFigures]
+      accessibilityLabel={[assessment.name, badgeLabel, ...details, ...figures.map(describeFigure)]
         .filter(Boolean)
         .join(', ')}
       onPress={() => router.push(`/assessment/${assessment.id}`)}

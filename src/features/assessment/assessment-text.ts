@@ -1,4 +1,3 @@
-import type { Translate } from '@/application/localization/create-i18n';
 import type { Formatter } from '@/application/localization/formatter';
 import type { Tone } from '@/design-system/tokens';
 import { MAX_DAILY_DURATION_SEC, type Task, type TaskSource } from '@/domain/assessment/assessment';
@@ -7,7 +6,7 @@ import { type DurationLimit, findPriorityTask } from '@/domain/assessment/priori
 import type { TaskExposure } from '@/domain/assessment/task-exposure';
 import { CRITERION_DURATION_SEC } from '@/domain/exposure/dose';
 import { MIN_TWA_DURATION_SEC } from '@/domain/exposure/shift-exposure';
-import { type Figure, formatTwa } from '@/features/common/text/figures';
+import { formatTwa, qualifyLabel, type Figure } from '@/features/common/text/figures';
 import { describeVerdictWithCaveats, type VerdictText } from '@/features/common/text/verdict-text';
 
 export function describeDailyVerdict(
@@ -29,11 +28,6 @@ export function formatPoints(points: number, { formatNumber }: Formatter): strin
   return formatNumber(points, { maximumFractionDigits: 0 });
 }
 
-/** After an overload the true figures are higher, so their labels say "at least". */
-export function qualifyLabel(label: string, exposure: DailyExposure, t: Translate): string {
-  return exposure.isOverloaded ? t('exposure:atLeast', { label }) : label;
-}
-
 /** The TWA, which the EU directive calls LEX,8h. */
 export function getDailyLevelFigure(exposure: DailyExposure, formatter: Formatter): Figure {
   const { t } = formatter;
@@ -42,19 +36,19 @@ export function getDailyLevelFigure(exposure: DailyExposure, formatter: Formatte
   const thresholdDb = exposure.isOverloaded ? null : exposure.standard.thresholdDb;
   const label = t(id === 'eu' ? 'assessment:figure.lex' : 'exposure:figure.twa');
   const { isExact, ...figure } = formatTwa(exposure.twaDb, thresholdDb, formatter);
-  return { label: isExact ? qualifyLabel(label, exposure, t) : label, ...figure };
+  return { label: isExact ? qualifyLabel(label, exposure.isOverloaded, t) : label, ...figure };
 }
 
 /** The daily dose and, under the EU directive, exposure points. */
 export function listDoseFigures(exposure: DailyExposure, formatter: Formatter): Figure[] {
   const { t } = formatter;
   const dose = {
-    label: qualifyLabel(t('assessment:figure.dailyDose'), exposure, t),
+    label: qualifyLabel(t('assessment:figure.dailyDose'), exposure.isOverloaded, t),
     value: formatter.formatPctValue(exposure.dosePct),
     unit: t('units.percent'),
   };
   const points = {
-    label: qualifyLabel(t('assessment:figure.points'), exposure, t),
+    label: qualifyLabel(t('assessment:figure.points'), exposure.isOverloaded, t),
     value: formatPoints(exposure.exposurePoints, formatter),
   };
   return exposure.standard.id === 'eu' ? [dose, points] : [dose];

@@ -10,7 +10,12 @@ import { calculatePelDosePct, type ExposurePeriod } from '@/domain/exposure/dose
 import { getStandard } from '@/domain/exposure/standard';
 import type { Session } from '@/domain/session/session';
 import { getStatusTone } from '@/features/common/results/status-tone';
-import { type Figure, getFigure } from '@/features/common/text/figures';
+import {
+  describeFigure,
+  getFigure,
+  qualifyLabel,
+  type Figure,
+} from '@/features/common/text/figures';
 import { describeVerdict } from '@/features/common/text/verdict-text';
 import { useFormatter } from '@/features/common/use-formatter';
 
@@ -27,7 +32,7 @@ function listFigures({ result, histogram }: StandardResultRowProps, formatter: F
   const label = t('exposure:figure.pelDose');
   const pelDose = {
     ...getFigure('shiftDose', { ...result, dosePct: calculatePelDosePct(histogram) }, formatter),
-    label: result.overloadSec > 0 ? t('exposure:atLeast', { label }) : label,
+    label: qualifyLabel(label, result.overloadSec > 0, t),
   };
   return [...figures, pelDose];
 }
@@ -42,7 +47,7 @@ export function StandardResultRow(props: StandardResultRowProps) {
   const figures = listFigures(props, formatter);
   // The reasons after the deciding rule apply to every standard, so the screen shows them once.
   const explanation = result.verdict === 'ok' ? advice : reasons[0];
-  const figureLabels = figures.map(({ label, value, unit = '' }) => `${label} ${value} ${unit}`);
+  const figureLabels = figures.map(describeFigure);
 
   return (
     <DataRow

@@ -2,7 +2,7 @@ import type { Formatter } from '@/application/localization/formatter';
 import type { ProtectorCheck } from '@/domain/protector/protector-check';
 import type { ProtectorNoise } from '@/domain/protector/protector-noise';
 import { assessProtector } from '@/domain/protector/protector-result';
-import type { Figure } from '@/features/common/text/figures';
+import { formatValueWithUnit } from '@/features/common/text/figures';
 import type { Html } from '@/features/report/html';
 import {
   renderColumns,
@@ -14,10 +14,6 @@ import {
 } from '@/features/report/report-parts';
 
 import { describeProtector, formatRating } from './protector-text';
-
-function toField({ label, value, unit }: Figure) {
-  return { label, value: unit ? `${value} ${unit}` : value };
-}
 
 /** The PDF section of a session's or an assessment's check. Null without a saved check. */
 export function renderProtectorSection(
@@ -45,14 +41,16 @@ export function renderProtectorSection(
   }
 
   const text = describeProtector({ check, noise, result }, formatter);
-  const figures = [text.appendixBLevel, text.lowestRating].filter((figure) => figure !== null);
+  const figureFields = [text.appendixBLevel, text.lowestRating]
+    .filter((figure) => figure !== null)
+    .map((figure) => ({ label: figure.label, value: formatValueWithUnit(figure) }));
   return renderSection(t('protector:title'), [
     renderFinding(
       { ...text, advice: text.target, reasons: [text.advice, ...text.caveats] },
       text.protectedLevel,
     ),
     renderColumns([
-      renderKeyValues([...protectorFields, ...figures.map(toField)]),
+      renderKeyValues([...protectorFields, ...figureFields]),
       renderKeyValues(text.calculation),
     ]),
     renderNote(text.basis),

@@ -6,7 +6,12 @@ import type { ProtectorCheck } from '@/domain/protector/protector-check';
 import type { ProtectorNoise } from '@/domain/protector/protector-noise';
 import type { ProtectorResult, ProtectorStatus } from '@/domain/protector/protector-result';
 import { OVER_PROTECTION_DB } from '@/domain/protector/protector-target';
-import { type Figure, NO_VALUE } from '@/features/common/text/figures';
+import {
+  formatValueWithUnit,
+  NO_VALUE,
+  qualifyLabel,
+  type Figure,
+} from '@/features/common/text/figures';
 
 export type AssessedCheck = {
   check: ProtectorCheck;
@@ -44,11 +49,6 @@ export function formatRating(
   return t('protector:rating', { scale: getRatingScale(method), value: formatNumber(ratingDb) });
 }
 
-/** After an overload the true levels, and so the rating that they need, may be higher. */
-function qualifyLabel(label: string, noise: ProtectorNoise, { t }: Formatter): string {
-  return noise.caveats.includes('overload') ? t('exposure:atLeast', { label }) : label;
-}
-
 function getLowestRatingFigure({ check, noise, result }: AssessedCheck, formatter: Formatter) {
   const { t } = formatter;
   const label = t('protector:lowestRating');
@@ -60,7 +60,7 @@ function getLowestRatingFigure({ check, noise, result }: AssessedCheck, formatte
     return { label, value: hasCaveats ? NO_VALUE : t('protector:notNeeded') };
   }
   return {
-    label: hasCaveats ? t('exposure:atLeast', { label }) : label,
+    label: qualifyLabel(label, hasCaveats, t),
     value: formatRating({ ...check, ratingDb: lowestRatingDb }, formatter),
   };
 }
@@ -94,7 +94,7 @@ export function describeProtector(assessed: AssessedCheck, formatter: Formatter)
   const { check, noise, result } = assessed;
   const { t, formatDb, formatSignedDb } = formatter;
   const createLevelFigure = (label: string, levelDb: number, unit = t('units.dbA')): Figure => ({
-    label: qualifyLabel(label, noise, formatter),
+    label: qualifyLabel(label, noise.caveats.includes('overload'), t),
     value: formatDb(levelDb),
     unit,
   });
@@ -108,7 +108,7 @@ export function describeProtector(assessed: AssessedCheck, formatter: Formatter)
   const hasNoRating = result.status === 'insufficient' && result.lowestRatingDb === null;
   const calculation = [
     { label: t(`protector:method.${check.method}`), value: formatFormula(check, formatter) },
-    { label: noiseLevel.label, value: `${noiseLevel.value} ${noiseLevel.unit}` },
+    { label: noiseLevel.label, value: formatValueWithUnit(noiseLevel) },
     noise.longDayAllowanceDb > 0 && {
       label: t('protector:longDayAllowance'),
       value: formatDifference(noise.longDayAllowanceDb),

@@ -5,7 +5,7 @@ import type { Session } from '@/domain/session/session';
 import { sessionFormSchema } from '@/domain/session/session-form';
 import { applySessionMetadata } from '@/domain/session/session-lifecycle';
 import { getStatusTone } from '@/features/common/results/status-tone';
-import { getFigure } from '@/features/common/text/figures';
+import { describeFigure, getFigure } from '@/features/common/text/figures';
 
 /** The result that saving `shiftHoursText` would give. Null while it is invalid or unchanged. */
 export function describeShiftChange(
@@ -19,11 +19,10 @@ export function describeShiftChange(
   const { t } = formatter;
   const result = applySessionMetadata(session, { ...session, shiftHours });
   const status = getResultStatus(result);
-  const { label, value, unit } = getFigure('twaShort', result, formatter);
   return {
     text: t('detail:edit.newResult', {
       verdict: t(`exposure:verdict.${status}`),
-      twa: [label, value, unit].filter(Boolean).join(' '),
+      twa: describeFigure(getFigure('twaShort', result, formatter)),
     }),
     color: getStatusTone(status),
   };

@@ -7,7 +7,7 @@ import type { Session } from '@/domain/session/session';
 import type { SessionDetail } from '@/features/common/queries/load-session-detail';
 
 import { describeCalibration } from './calibration-text';
-import { type FigureId, getFigure } from './figures';
+import { formatValueWithUnit, getFigure, qualifyLabel, type FigureId } from './figures';
 
 export type FactRow = { label: string; value: string; tone?: Tone };
 
@@ -16,16 +16,12 @@ function keepFilledRows(rows: (Omit<FactRow, 'value'> & { value: string | null }
   return rows.flatMap(({ value, ...row }) => (value === null ? [] : [{ ...row, value }]));
 }
 
-function qualifyLabel(label: string, { overloadSec }: Session, { t }: Formatter): string {
-  return overloadSec > 0 ? t('exposure:atLeast', { label }) : label;
-}
-
 /** The value is null unless the standard is OSHA and the session is long enough to project. */
 export function getPelDoseRow({ session, pelDosePct }: SessionDetail, formatter: Formatter) {
   const { t, formatPct } = formatter;
   const { durationSec, shiftHours } = session;
   return {
-    label: qualifyLabel(t('exposure:figure.pelDose'), session, formatter),
+    label: qualifyLabel(t('exposure:figure.pelDose'), session.overloadSec > 0, t),
     value:
       pelDosePct === null || isTooShortForTwa(durationSec)
         ? null
@@ -51,8 +47,8 @@ export function listMeasurementRows(detail: SessionDetail, formatter: Formatter)
   const { session } = detail;
   const { t, formatPct } = formatter;
   const createFigureRow = (id: FigureId) => {
-    const { label, value, unit } = getFigure(id, session, formatter);
-    return { label, value: unit ? `${value} ${unit}` : value };
+    const figure = getFigure(id, session, formatter);
+    return { label: figure.label, value: formatValueWithUnit(figure) };
   };
 
   return keepFilledRows([
@@ -60,7 +56,7 @@ export function listMeasurementRows(detail: SessionDetail, formatter: Formatter)
     createFigureRow('min'),
     createFigureRow('lceq'),
     {
-      label: qualifyLabel(t('detail:measurement.dose'), session, formatter),
+      label: qualifyLabel(t('detail:measurement.dose'), session.overloadSec > 0, t),
       value: formatPct(session.dosePct),
     },
     getPelDoseRow(detail, formatter),

@@ -1,3 +1,4 @@
+import type { Translate } from '@/application/localization/create-i18n';
 import type { Formatter } from '@/application/localization/formatter';
 import { calculateAllowedTimeSec, projectDosePct } from '@/domain/exposure/dose';
 import { isTooShortForTwa } from '@/domain/exposure/shift-exposure';
@@ -33,6 +34,21 @@ export type FigureId =
 
 /** `isExact` is false for a placeholder or a bound, which "at least" must not qualify. */
 type FigureValue = Omit<Figure, 'label'> & { isExact: boolean };
+
+/** Appends "at least" to `label` where the true value may be higher, as after an overload. */
+export function qualifyLabel(label: string, isLowerBound: boolean, t: Translate): string {
+  return isLowerBound ? t('exposure:atLeast', { label }) : label;
+}
+
+/** "88.0 dB(A)". */
+export function formatValueWithUnit({ value, unit }: Figure): string {
+  return unit ? `${value} ${unit}` : value;
+}
+
+/** "TWA 88.0 dB(A)". */
+export function describeFigure(figure: Figure): string {
+  return `${figure.label} ${formatValueWithUnit(figure)}`;
+}
 
 /** A TWA under the dose threshold says nothing about the real level, so only the bound is shown. */
 export function formatTwa(
