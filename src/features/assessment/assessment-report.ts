@@ -4,7 +4,7 @@ import { assessDailyExposure, type DailyExposure } from '@/domain/assessment/dai
 import { calculatePelDosePct } from '@/domain/exposure/dose';
 import { getStandard } from '@/domain/exposure/standard';
 import { getAssessmentNoise } from '@/domain/protector/protector-noise';
-import { qualifyLabel } from '@/features/common/text/figures';
+import { getPelDoseLabel } from '@/features/common/text/figures';
 import { listStandardParameters } from '@/features/common/text/standard-parameters';
 import { renderProtectorSection } from '@/features/protector/protector-section';
 import type { HtmlContent } from '@/features/report/html';
@@ -33,7 +33,7 @@ import type { AssessmentReport } from './load-assessment-report';
 function listReportFigures(exposure: DailyExposure, formatter: Formatter) {
   const { t } = formatter;
   const pelDose = {
-    label: qualifyLabel(t('exposure:figure.pelDose'), exposure.isOverloaded, t),
+    label: getPelDoseLabel(exposure.isOverloaded, t),
     value: formatter.formatPctValue(
       calculatePelDosePct(exposure.tasks.flatMap((task) => task.periods)),
     ),

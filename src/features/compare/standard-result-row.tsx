@@ -13,7 +13,7 @@ import { getStatusTone } from '@/features/common/results/status-tone';
 import {
   describeFigure,
   getFigure,
-  qualifyLabel,
+  getPelDoseLabel,
   type Figure,
 } from '@/features/common/text/figures';
 import { describeVerdict } from '@/features/common/text/verdict-text';
@@ -28,11 +28,9 @@ function listFigures({ result, histogram }: StandardResultRowProps, formatter: F
   ];
   if (result.standardId !== 'osha') return figures;
 
-  const { t } = formatter;
-  const label = t('exposure:figure.pelDose');
   const pelDose = {
     ...getFigure('shiftDose', { ...result, dosePct: calculatePelDosePct(histogram) }, formatter),
-    label: qualifyLabel(label, result.overloadSec > 0, t),
+    label: getPelDoseLabel(result.overloadSec > 0, formatter.t),
   };
   return [...figures, pelDose];
 }

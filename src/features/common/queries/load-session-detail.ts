@@ -23,7 +23,7 @@ export type SessionDetail = {
   previewEvents: SessionEvent[];
   /** For the measured period. Null unless the standard is OSHA. */
   pelDosePct: number | null;
-  /** Loaded only for `pelDosePct`. */
+  /** Null unless the standard is OSHA. The report loads it for the other standards. */
   histogram: ExposurePeriod[] | null;
 };
 

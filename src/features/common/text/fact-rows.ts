@@ -1,13 +1,18 @@
 import type { Formatter } from '@/application/localization/formatter';
 import type { Tone } from '@/design-system/tokens';
-import { projectDosePct } from '@/domain/exposure/dose';
-import { isTooShortForTwa } from '@/domain/exposure/shift-exposure';
 import { getStandard } from '@/domain/exposure/standard';
 import type { Session } from '@/domain/session/session';
 import type { SessionDetail } from '@/features/common/queries/load-session-detail';
 
 import { describeCalibration } from './calibration-text';
-import { formatValueWithUnit, getFigure, qualifyLabel, type FigureId } from './figures';
+import {
+  calculateShiftDosePct,
+  formatValueWithUnit,
+  getFigure,
+  getPelDoseLabel,
+  qualifyLabel,
+  type FigureId,
+} from './figures';
 
 export type FactRow = { label: string; value: string; tone?: Tone };
 
@@ -19,15 +24,13 @@ function keepFilledRows(rows: (Omit<FactRow, 'value'> & { value: string | null }
 /** The value is null unless the standard is OSHA and the session is long enough to project. */
 export function getPelDoseRow({ session, pelDosePct }: SessionDetail, formatter: Formatter) {
   const { t, formatPct } = formatter;
-  const { durationSec, shiftHours } = session;
+  const shiftDosePct = pelDosePct === null ? null : calculateShiftDosePct(pelDosePct, session);
   return {
-    label: qualifyLabel(t('exposure:figure.pelDose'), session.overloadSec > 0, t),
+    label: getPelDoseLabel(session.overloadSec > 0, t),
     value:
-      pelDosePct === null || isTooShortForTwa(durationSec)
+      shiftDosePct === null
         ? null
-        : t('detail:measurement.perShift', {
-            dose: formatPct(projectDosePct(pelDosePct, durationSec, shiftHours)),
-          }),
+        : t('detail:measurement.perShift', { dose: formatPct(shiftDosePct) }),
   };
 }
 

@@ -63,6 +63,18 @@ export function formatTwa(
   return { value: formatDb(twaDb), unit: t('units.dbA'), isExact: true };
 }
 
+/** `dosePct`, measured during `result`, over the whole shift. Null if the result is too short. */
+export function calculateShiftDosePct(
+  dosePct: number,
+  { durationSec, shiftHours }: SessionResult,
+): number | null {
+  return isTooShortForTwa(durationSec) ? null : projectDosePct(dosePct, durationSec, shiftHours);
+}
+
+export function getPelDoseLabel(isOverloaded: boolean, t: Translate): string {
+  return qualifyLabel(t('exposure:figure.pelDose'), isOverloaded, t);
+}
+
 function formatFigureValue(id: FigureId, result: SessionResult, formatter: Formatter): FigureValue {
   const { t } = formatter;
   const standard = getStandard(result.standardId);
@@ -80,9 +92,10 @@ function formatFigureValue(id: FigureId, result: SessionResult, formatter: Forma
       // "Below 80" is an upper bound, which does not hold after an overload.
       if (result.overloadSec > 0) return formatTwa(result.twaDb, null, formatter);
       return formatTwa(result.twaDb, getThresholdDb(standard, result.doseThreshold), formatter);
-    case 'shiftDose':
-      if (isTooShortForTwa(result.durationSec)) return { value: NO_VALUE, isExact: false };
-      return formatDose(projectDosePct(result.dosePct, result.durationSec, result.shiftHours));
+    case 'shiftDose': {
+      const shiftDosePct = calculateShiftDosePct(result.dosePct, result);
+      return shiftDosePct === null ? { value: NO_VALUE, isExact: false } : formatDose(shiftDosePct);
+    }
     case 'dose':
       return formatDose(result.dosePct);
     case 'allowedTime':
