@@ -20,7 +20,9 @@ export function useDeleteSession(): (session: DeletableSession) => Promise<boole
     const dependents = await assessments.listAssessmentsUsingSession(id);
     const paragraphs: string[] = [t('detail:delete.message', { name })];
     if (dependents.length > 0) {
-      const names = dependents.map((assessment) => `“${assessment.name}”`).join(', ');
+      const names = dependents
+        .map((assessment) => t('detail:delete.assessmentName', { name: assessment.name }))
+        .join(', ');
       paragraphs.push(t('detail:delete.usedBy', { count: dependents.length, names }));
     }
     return confirm({
