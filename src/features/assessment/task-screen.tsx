@@ -12,8 +12,7 @@ import { spacing } from '@/design-system/tokens';
 import { useConfirm } from '@/design-system/use-confirm';
 import type { Assessment, Task } from '@/domain/assessment/assessment';
 import { useApplication } from '@/features/common/application-context';
-import { useDiscardGuard } from '@/features/common/forms/use-discard-guard';
-import { useSave } from '@/features/common/forms/use-save';
+import { useSaveAndGoBack } from '@/features/common/forms/use-save-and-go-back';
 import { goBack } from '@/features/common/go-back';
 import { AssessmentRoute } from '@/features/common/queries/assessment-route';
 import { useFormatter } from '@/features/common/use-formatter';
@@ -37,21 +36,14 @@ function TaskEditor({ assessment, taskId }: { assessment: Assessment; taskId?: s
   const { assessments } = useApplication();
   const { t } = useFormatter();
   const confirm = useConfirm();
-  const save = useSave();
   // Held in state, so that the form does not empty itself while it closes after a removal.
   const [savedTask] = useState(() => assessment.tasks.find((task) => task.id === taskId));
   const form = useTaskForm(assessment, savedTask);
-  const allowLeaving = useDiscardGuard(form.hasChanges);
-
-  async function saveAndClose(write: () => Promise<void>): Promise<void> {
-    if (!(await save(write))) return;
-    allowLeaving();
-    goBack();
-  }
+  const saveAndGoBack = useSaveAndGoBack(form.hasChanges);
 
   async function saveTask(): Promise<void> {
     const task = form.submit();
-    if (task) await saveAndClose(() => assessments.saveTask(assessment.id, task));
+    if (task) await saveAndGoBack(() => assessments.saveTask(assessment.id, task));
   }
 
   async function removeTask({ id, name }: Task): Promise<void> {
@@ -61,7 +53,7 @@ function TaskEditor({ assessment, taskId }: { assessment: Assessment; taskId?: s
       confirmLabel: t('delete'),
       isDestructive: true,
     });
-    if (isConfirmed) await saveAndClose(() => assessments.removeTask(assessment.id, id));
+    if (isConfirmed) await saveAndGoBack(() => assessments.removeTask(assessment.id, id));
   }
 
   return (

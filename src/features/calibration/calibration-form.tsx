@@ -10,10 +10,8 @@ import type { Calibration } from '@/domain/calibration/calibration';
 import { offsetFormSchema, referenceMeterFormSchema } from '@/domain/calibration/calibration-form';
 import { calculateLevelAverage } from '@/domain/calibration/level-average';
 import { useApplication } from '@/features/common/application-context';
-import { useDiscardGuard } from '@/features/common/forms/use-discard-guard';
 import { useForm } from '@/features/common/forms/use-form';
-import { useSave } from '@/features/common/forms/use-save';
-import { goBack } from '@/features/common/go-back';
+import { useSaveAndGoBack } from '@/features/common/forms/use-save-and-go-back';
 import { useFocusedStore } from '@/features/common/live/use-focused-store';
 import { useLevelMonitor } from '@/features/common/live/use-level-monitor';
 import { useFormatter } from '@/features/common/use-formatter';
@@ -33,7 +31,6 @@ type CalibrationFormProps = { header: ReactNode; calibration: Calibration | null
 export function CalibrationForm({ header, calibration }: CalibrationFormProps) {
   const { saveCalibration } = useApplication().calibration;
   const { t, formatSignedDb } = useFormatter();
-  const save = useSave();
   const showToast = useToast();
 
   const monitor = useLevelMonitor(0);
@@ -49,7 +46,7 @@ export function CalibrationForm({ header, calibration }: CalibrationFormProps) {
   const meterForm = useForm(referenceMeterFormSchema, {
     referenceMeter: calibration?.referenceMeter ?? '',
   });
-  const allowLeaving = useDiscardGuard(
+  const saveAndGoBack = useSaveAndGoBack(
     reference.hasChanges || offsetForm.hasChanges || meterForm.hasChanges,
   );
 
@@ -59,10 +56,8 @@ export function CalibrationForm({ header, calibration }: CalibrationFormProps) {
     if (offsetValues === null || meterValues === null) return;
 
     const input = { referenceDb: null, ...offsetValues, ...meterValues };
-    if (!(await save(() => saveCalibration(input)))) return;
-    showToast(t('calibration:saved', { offsetDb: formatSignedDb(input.offsetDb) }));
-    allowLeaving();
-    goBack();
+    const isSaved = await saveAndGoBack(() => saveCalibration(input));
+    if (isSaved) showToast(t('calibration:saved', { offsetDb: formatSignedDb(input.offsetDb) }));
   }
 
   return (

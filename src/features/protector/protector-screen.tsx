@@ -13,8 +13,7 @@ import type { ProtectorCheck, ProtectorOwner } from '@/domain/protector/protecto
 import type { ProtectorNoise } from '@/domain/protector/protector-noise';
 import { assessProtector } from '@/domain/protector/protector-result';
 import { useApplication } from '@/features/common/application-context';
-import { useDiscardGuard } from '@/features/common/forms/use-discard-guard';
-import { useSave } from '@/features/common/forms/use-save';
+import { useSaveAndGoBack } from '@/features/common/forms/use-save-and-go-back';
 import { goBack } from '@/features/common/go-back';
 import { QueryView } from '@/features/common/queries/query-view';
 import { useFormatter } from '@/features/common/use-formatter';
@@ -50,22 +49,15 @@ function ProtectorEditor({
   const formatter = useFormatter();
   const { t } = formatter;
   const { protectorChecks } = useApplication();
-  const save = useSave();
   const confirm = useConfirm();
   const form = useProtectorForm(savedCheck, noise);
-  const allowLeaving = useDiscardGuard(form.hasChanges);
+  const saveAndGoBack = useSaveAndGoBack(form.hasChanges);
   const result = assessProtector(form.draft, noise);
   const text = result && describeProtector({ check: form.draft, noise, result }, formatter);
 
-  async function writeAndLeave(write: () => Promise<void>): Promise<void> {
-    if (!(await save(write))) return;
-    allowLeaving();
-    goBack();
-  }
-
   async function saveCheck(): Promise<void> {
     const check = form.submit();
-    if (check) await writeAndLeave(() => protectorChecks.saveCheck(owner, check));
+    if (check) await saveAndGoBack(() => protectorChecks.saveCheck(owner, check));
   }
 
   async function removeCheck(): Promise<void> {
@@ -75,7 +67,7 @@ function ProtectorEditor({
       confirmLabel: t('delete'),
       isDestructive: true,
     });
-    if (isConfirmed) await writeAndLeave(() => protectorChecks.deleteCheck(owner));
+    if (isConfirmed) await saveAndGoBack(() => protectorChecks.deleteCheck(owner));
   }
 
   return (

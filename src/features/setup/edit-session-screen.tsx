@@ -10,9 +10,8 @@ import { useToast } from '@/design-system/use-toast';
 import type { Session } from '@/domain/session/session';
 import { sessionFormSchema } from '@/domain/session/session-form';
 import { useApplication } from '@/features/common/application-context';
-import { useDiscardGuard } from '@/features/common/forms/use-discard-guard';
 import { useForm } from '@/features/common/forms/use-form';
-import { useSave } from '@/features/common/forms/use-save';
+import { useSaveAndGoBack } from '@/features/common/forms/use-save-and-go-back';
 import { goBack } from '@/features/common/go-back';
 import { SessionRoute } from '@/features/common/queries/session-route';
 import { useFormatter } from '@/features/common/use-formatter';
@@ -36,23 +35,22 @@ function EditForm({ session }: { session: Session }) {
   const { library } = useApplication();
   const formatter = useFormatter();
   const { t } = formatter;
-  const save = useSave();
   const showToast = useToast();
   const form = useForm(sessionFormSchema, toSessionFormInput(session, formatter));
   const [roomTarget, setRoomTarget] = useState(session.roomTarget);
   const hasNewTarget =
     roomTarget?.scale !== session.roomTarget?.scale ||
     roomTarget?.value !== session.roomTarget?.value;
-  const allowLeaving = useDiscardGuard(form.hasChanges || hasNewTarget);
+  const saveAndGoBack = useSaveAndGoBack(form.hasChanges || hasNewTarget);
   const shiftChange = describeShiftChange(session, form.input.shiftHours, formatter);
 
   async function saveMetadata(): Promise<void> {
     const values = form.submit();
     if (values === null) return;
-    if (!(await save(() => library.updateMetadata(session, { ...values, roomTarget })))) return;
-    allowLeaving();
-    goBack();
-    showToast(t('detail:edit.saved'));
+    const isSaved = await saveAndGoBack(() =>
+      library.updateMetadata(session, { ...values, roomTarget }),
+    );
+    if (isSaved) showToast(t('detail:edit.saved'));
   }
 
   return (
