@@ -1,9 +1,9 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './app-text';
+import { Footnotes } from './footnotes';
 import { SectionHeader, type SectionHeaderProps } from './section-header';
-import { colors, sizes, spacing } from './tokens';
+import { colors, sizes } from './tokens';
 
 type SectionProps = Partial<SectionHeaderProps> & {
   /** Rows. Each direct child is followed by a hairline. */
@@ -18,11 +18,7 @@ export function Section({ title, children, footnote, ...headerProps }: SectionPr
       <View style={styles.rows}>
         {Children.map(children, (row) => (row ? <View style={styles.row}>{row}</View> : null))}
       </View>
-      {footnote ? (
-        <AppText variant="caption" color="tertiary" style={styles.footnote}>
-          {footnote}
-        </AppText>
-      ) : null}
+      {footnote ? <Footnotes notes={[footnote]} /> : null}
     </View>
   );
 }
@@ -34,5 +30,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   row: { borderBottomWidth: sizes.hairline, borderColor: colors.hairline },
-  footnote: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
 });

@@ -1,26 +1,23 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { BulletList } from '@/design-system/bullet-list';
 import { Button } from '@/design-system/button';
 import { ButtonRow } from '@/design-system/button-row';
-import { Gutter } from '@/design-system/gutter';
 import { Header } from '@/design-system/header';
 import { Screen } from '@/design-system/screen';
 import { Section } from '@/design-system/section';
 import { StateView } from '@/design-system/state-view';
 import { StickyActionBar } from '@/design-system/sticky-action-bar';
-import { spacing } from '@/design-system/tokens';
 import { useIsLargeText } from '@/design-system/use-is-stacked';
 import type { Assessment } from '@/domain/assessment/assessment';
-import { assessDailyExposure, type DailyExposure } from '@/domain/assessment/daily-exposure';
+import { assessDailyExposure } from '@/domain/assessment/daily-exposure';
 import { getAssessmentNoise } from '@/domain/protector/protector-noise';
 import { useApplication } from '@/features/common/application-context';
 import { StandardPicker } from '@/features/common/forms/standard-picker';
 import { useSave } from '@/features/common/forms/use-save';
 import { goBack } from '@/features/common/go-back';
 import { AssessmentRoute } from '@/features/common/queries/assessment-route';
+import { NextStepsSection } from '@/features/common/results/next-steps-section';
 import { useFormatter } from '@/features/common/use-formatter';
 import { ProtectorRow } from '@/features/protector/protector-row';
 
@@ -39,7 +36,8 @@ export function AssessmentScreen() {
 
 function AssessmentView({ assessment }: { assessment: Assessment }) {
   const { assessments } = useApplication();
-  const { t } = useFormatter();
+  const formatter = useFormatter();
+  const { t } = formatter;
   const save = useSave();
   const isLargeText = useIsLargeText();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -97,7 +95,12 @@ function AssessmentView({ assessment }: { assessment: Assessment }) {
         />
         {noise && <ProtectorRow owner={{ type: 'assessment', id }} noise={noise} />}
       </Section>
-      {exposure && <NextSteps exposure={exposure} />}
+      {exposure && (
+        <NextStepsSection
+          steps={describeDailyVerdict(exposure, formatter).nextSteps}
+          footnote={t('exposure:disclaimer.short')}
+        />
+      )}
       <AssessmentMenu
         assessment={assessment}
         isVisible={isMenuOpen}
@@ -106,22 +109,3 @@ function AssessmentView({ assessment }: { assessment: Assessment }) {
     </Screen>
   );
 }
-
-function NextSteps({ exposure }: { exposure: DailyExposure }) {
-  const formatter = useFormatter();
-  return (
-    <Section
-      variant="heading"
-      title={formatter.t('exposure:nextSteps.title')}
-      footnote={formatter.t('exposure:disclaimer.short')}
-    >
-      <Gutter style={styles.steps}>
-        <BulletList items={describeDailyVerdict(exposure, formatter).nextSteps} />
-      </Gutter>
-    </Section>
-  );
-}
-
-const styles = StyleSheet.create({
-  steps: { paddingVertical: spacing.md },
-});

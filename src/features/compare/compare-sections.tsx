@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/design-system/app-text';
 import { BandChart } from '@/design-system/charts/band-chart';
 import { LevelChart } from '@/design-system/charts/level-chart';
 import { SeriesLegend } from '@/design-system/charts/series-legend';
 import { DataRow } from '@/design-system/data-row';
+import { Footnotes } from '@/design-system/footnotes';
 import { Gutter } from '@/design-system/gutter';
 import { Hero } from '@/design-system/hero';
 import { Metric } from '@/design-system/metric';
 import { MetricGrid } from '@/design-system/metric-grid';
 import { Section } from '@/design-system/section';
 import { SectionHeader } from '@/design-system/section-header';
-import { Table } from '@/design-system/table';
+import { TextTable } from '@/design-system/text-table';
 import { spacing } from '@/design-system/tokens';
 import { getStatusTone } from '@/features/common/results/status-tone';
 import { useFormatter } from '@/features/common/use-formatter';
@@ -104,30 +104,6 @@ export function BandChangesSection({ changes }: { changes: BandChangesText }) {
   );
 }
 
-type TextTableProps = { headings: string[]; rows: string[][]; columnFlexes: number[] };
-
-function TextTable({ headings, rows, columnFlexes }: TextTableProps) {
-  return (
-    <Table
-      columns={headings.map((title, index) => ({ title, flex: columnFlexes[index] }))}
-      rows={rows.map((cells, index) => ({ key: String(index), cells }))}
-    />
-  );
-}
-
-function Footnotes({ notes }: { notes: string[] }) {
-  return (
-    <Gutter style={styles.footnotes}>
-      {notes.map((note) => (
-        <AppText key={note} variant="caption" color="tertiary">
-          {note}
-        </AppText>
-      ))}
-    </Gutter>
-  );
-}
-
 const styles = StyleSheet.create({
   bandChart: { paddingBottom: spacing.lg },
-  footnotes: { paddingTop: spacing.sm, gap: spacing.xs },
 });

@@ -1,13 +1,9 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
 
-import { BulletList } from '@/design-system/bullet-list';
-import { Gutter } from '@/design-system/gutter';
 import { MenuRow } from '@/design-system/menu-row';
-import { Section } from '@/design-system/section';
-import { spacing } from '@/design-system/tokens';
 import { getSessionNoise } from '@/domain/protector/protector-noise';
 import type { Session } from '@/domain/session/session';
+import { NextStepsSection } from '@/features/common/results/next-steps-section';
 import { useFormatter } from '@/features/common/use-formatter';
 import { ProtectorRow } from '@/features/protector/protector-row';
 
@@ -15,10 +11,7 @@ export function NextSteps({ session, steps }: { session: Session; steps: readonl
   const { t } = useFormatter();
 
   return (
-    <Section variant="heading" title={t('exposure:nextSteps.title')}>
-      <Gutter style={styles.steps}>
-        <BulletList items={steps} />
-      </Gutter>
+    <NextStepsSection steps={steps}>
       <MenuRow
         icon="standard"
         title={t('detail:allStandards.title')}
@@ -26,10 +19,6 @@ export function NextSteps({ session, steps }: { session: Session; steps: readonl
         onPress={() => router.push(`/session/${session.id}/standards`)}
       />
       <ProtectorRow owner={{ type: 'session', id: session.id }} noise={getSessionNoise(session)} />
-    </Section>
+    </NextStepsSection>
   );
 }
-
-const styles = StyleSheet.create({
-  steps: { paddingVertical: spacing.md },
-});

@@ -7,7 +7,7 @@ import { Gutter } from '@/design-system/gutter';
 import { Metric } from '@/design-system/metric';
 import { MetricGrid } from '@/design-system/metric-grid';
 import { SectionHeader } from '@/design-system/section-header';
-import { Table } from '@/design-system/table';
+import { TextTable } from '@/design-system/text-table';
 import { spacing } from '@/design-system/tokens';
 import type { RoomTarget } from '@/domain/room-rating/room-target';
 import { listChartBands } from '@/features/common/charts/chart-bands';
@@ -41,10 +41,7 @@ export function RoomSection({ bandLevelsDb, roomTarget }: RoomSectionProps) {
             summary={t('detail:room.chartSummary')}
           />
         </Gutter>
-        <Table
-          columns={table.headings.map((title) => ({ title }))}
-          rows={table.rows.map((cells, index) => ({ key: String(index), cells }))}
-        />
+        <TextTable {...table} />
         <Gutter style={styles.footnotes}>
           <AppText variant="caption" color="tertiary">{`* ${t('bands:methodLimits')}`}</AppText>
           <AppText variant="caption" color="tertiary">

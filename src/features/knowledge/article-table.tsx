@@ -1,6 +1,6 @@
 import type { ASTNode } from 'react-native-markdown-display';
 
-import { Table } from '@/design-system/table';
+import { TextTable } from '@/design-system/text-table';
 
 import { getNodeText } from './node-text';
 
@@ -18,16 +18,10 @@ export function ArticleTable({ node }: { node: ASTNode }) {
   const allRows = node.children
     .flatMap((rowGroup) => rowGroup.children)
     .map((row) => row.children.map(getNodeText));
-  const [titles = [], ...rows] = allRows;
-
-  return (
-    <Table
-      isProse
-      columns={titles.map((title, columnIndex) => ({
-        title,
-        flex: getColumnFlex(allRows.map((cells) => cells[columnIndex] ?? '')),
-      }))}
-      rows={rows.map((cells, rowIndex) => ({ key: String(rowIndex), cells }))}
-    />
+  const [headings = [], ...rows] = allRows;
+  const columnFlexes = headings.map((_, columnIndex) =>
+    getColumnFlex(allRows.map((cells) => cells[columnIndex] ?? '')),
   );
+
+  return <TextTable isProse headings={headings} rows={rows} columnFlexes={columnFlexes} />;
 }

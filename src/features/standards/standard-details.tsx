@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/design-system/app-text';
 import { DataRow } from '@/design-system/data-row';
+import { Footnotes } from '@/design-system/footnotes';
 import { Gutter } from '@/design-system/gutter';
 import { Hero } from '@/design-system/hero';
 import { KeyValueRow } from '@/design-system/key-value-row';
@@ -10,7 +11,6 @@ import { MetricGrid } from '@/design-system/metric-grid';
 import { Section } from '@/design-system/section';
 import { SectionHeader } from '@/design-system/section-header';
 import { Table } from '@/design-system/table';
-import { spacing } from '@/design-system/tokens';
 import { getThresholdDb, type Standard } from '@/domain/exposure/standard';
 import { useSettings } from '@/features/common/application-context';
 import { listStandardParameters } from '@/features/common/text/standard-parameters';
@@ -66,9 +66,7 @@ export function StandardDetails({ standard }: { standard: Standard }) {
           ]}
           rows={listExposureTimeRows(standard, formatter)}
         />
-        <AppText variant="caption" color="tertiary" style={styles.footnote}>
-          {t(`standards:note.${standard.id}`)}
-        </AppText>
+        <Footnotes notes={[t(`standards:note.${standard.id}`)]} />
       </View>
       <Section
         title={t('standards:otherParameters')}
@@ -88,7 +86,3 @@ export function StandardDetails({ standard }: { standard: Standard }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  footnote: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
-});
