@@ -1,6 +1,6 @@
 import type { Formatter } from '@/application/localization/formatter';
 import type { Tone } from '@/design-system/tokens';
-import { getBandLevelDb, isLessCertainBand } from '@/domain/acoustics/octave-bands';
+import { getBandLevelDb } from '@/domain/acoustics/octave-bands';
 import { areLevelsComparable, calculateLeqChange } from '@/domain/comparison/session-comparison';
 import { getStandard } from '@/domain/exposure/standard';
 import { calculateBandChanges, MIN_CLEAR_CHANGE_DB } from '@/domain/room-rating/band-changes';
@@ -9,7 +9,7 @@ import { ROOM_RATING_SCALES } from '@/domain/room-rating/room-target';
 import type { Session } from '@/domain/session/session';
 import { listChartBands } from '@/features/common/charts/chart-bands';
 import { type Figure, getFigure } from '@/features/common/text/figures';
-import { formatBand, formatRoomRating } from '@/features/common/text/room-rating-text';
+import { formatBandRowHeading, formatRoomRating } from '@/features/common/text/room-rating-text';
 
 import { getSessionLetter } from './session-letter';
 
@@ -76,7 +76,7 @@ export function describeBandChanges(before: Session, after: Session, formatter: 
     ],
     rows: calculateBandChanges(beforeLevelsDb, afterLevelsDb).map(
       ({ bandHz, changeDb, direction }) => [
-        formatBand(bandHz, formatter) + (isLessCertainBand(bandHz) ? ' *' : ''),
+        formatBandRowHeading(bandHz, formatter),
         ...levelColumns.map((levelsDb) => formatDb(getBandLevelDb(levelsDb, bandHz))),
         direction === 'noClearDifference'
           ? t('compare:bands.noClearDifference')

@@ -15,14 +15,14 @@ export type LiveSource = {
 type LiveFigureProps = LiveSource & { id: FigureId; hasUnit?: boolean };
 
 /** Renders only when its formatted text changes. */
-export function LiveFigure({ id, liveStore, rules, hasUnit = true }: LiveFigureProps) {
+export function LiveFigure({ id, liveStore, rules, hasUnit }: LiveFigureProps) {
   const formatter = useFormatter();
-  const { unit, ...figure } = useFocusedStore(
+  const figure = useFocusedStore(
     liveStore,
     'summary',
     useShallow((summary: LiveState['summary']) =>
       getFigure(id, summary && { ...rules, ...summary }, formatter),
     ),
   );
-  return <ExplainedMetric id={id} {...figure} unit={hasUnit ? unit : undefined} />;
+  return <ExplainedMetric id={id} {...figure} hasUnit={hasUnit} />;
 }

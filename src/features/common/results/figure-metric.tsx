@@ -24,14 +24,20 @@ const FIGURE_TERMS: Partial<Record<FigureId, Term>> = {
   allowedTime: 'allowedTime',
 };
 
+type ExplainedMetricProps = Figure & { id: FigureId; hasUnit?: boolean };
+
 /** A formatted figure. A tap explains its term in a sheet, without leaving the screen. */
-export function ExplainedMetric({ id, ...figure }: Figure & { id: FigureId }) {
+export function ExplainedMetric({ id, unit, hasUnit = true, ...figure }: ExplainedMetricProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const term = FIGURE_TERMS[id];
 
   return (
     <>
-      <Metric {...figure} onPress={term && (() => setIsSheetOpen(true))} />
+      <Metric
+        {...figure}
+        unit={hasUnit ? unit : undefined}
+        onPress={term && (() => setIsSheetOpen(true))}
+      />
       {term && isSheetOpen && <TermSheet term={term} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
@@ -39,7 +45,7 @@ export function ExplainedMetric({ id, ...figure }: Figure & { id: FigureId }) {
 
 type FigureMetricProps = { id: FigureId; result: SessionResult | null; hasUnit?: boolean };
 
-export function FigureMetric({ id, result, hasUnit = true }: FigureMetricProps) {
-  const { unit, ...figure } = getFigure(id, result, useFormatter());
-  return <ExplainedMetric id={id} {...figure} unit={hasUnit ? unit : undefined} />;
+export function FigureMetric({ id, result, hasUnit }: FigureMetricProps) {
+  const figure = getFigure(id, result, useFormatter());
+  return <ExplainedMetric id={id} {...figure} hasUnit={hasUnit} />;
 }

@@ -1,5 +1,5 @@
 import type { Formatter } from '@/application/localization/formatter';
-import type { OctaveBandHz } from '@/domain/acoustics/octave-bands';
+import { isLessCertainBand, type OctaveBandHz } from '@/domain/acoustics/octave-bands';
 import type { RoomRating, TargetComparison } from '@/domain/room-rating/room-rating';
 import type { RoomTarget } from '@/domain/room-rating/room-target';
 
@@ -8,6 +8,11 @@ export function formatBand(bandHz: OctaveBandHz, { t }: Formatter): string {
   return bandHz < 1000
     ? t('bands:frequency.hz', { value: bandHz })
     : t('bands:frequency.khz', { value: bandHz / 1000 });
+}
+
+/** The asterisk refers to the note on less certain bands. */
+export function formatBandRowHeading(bandHz: OctaveBandHz, formatter: Formatter): string {
+  return formatBand(bandHz, formatter) + (isLessCertainBand(bandHz) ? ' *' : '');
 }
 
 /** "NC 35". */

@@ -1,9 +1,5 @@
 import type { Formatter } from '@/application/localization/formatter';
-import {
-  getBandLevelDb,
-  isLessCertainBand,
-  OCTAVE_BANDS_HZ,
-} from '@/domain/acoustics/octave-bands';
+import { getBandLevelDb, OCTAVE_BANDS_HZ } from '@/domain/acoustics/octave-bands';
 import { calculateCurveLevelsDb } from '@/domain/room-rating/rating-curves';
 import { calculateRoomRating, compareWithTarget } from '@/domain/room-rating/room-rating';
 import { ROOM_RATING_SCALES, type RoomTarget } from '@/domain/room-rating/room-target';
@@ -11,6 +7,7 @@ import { ROOM_RATING_SCALES, type RoomTarget } from '@/domain/room-rating/room-t
 import {
   describeTargetComparison,
   formatBand,
+  formatBandRowHeading,
   formatRoomRating,
   formatRoomTarget,
 } from './room-rating-text';
@@ -42,7 +39,7 @@ function createBandTable(
       ...(target ? [t('bands:column.target')] : []),
     ],
     rows: OCTAVE_BANDS_HZ.map((bandHz) => [
-      formatBand(bandHz, formatter) + (isLessCertainBand(bandHz) ? ' *' : ''),
+      formatBandRowHeading(bandHz, formatter),
       ...levelColumns.map((levelsDb) => formatDb(getBandLevelDb(levelsDb, bandHz))),
     ]),
   };
