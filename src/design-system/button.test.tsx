@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderComponent } from '@test/support/render-component';
 
-import { DOUBLE_TAP_INTERVAL_MS } from './app-pressable';
+import { AppPressable, DOUBLE_TAP_INTERVAL_MS } from './app-pressable';
 import { Button } from './button';
 
 jest.useFakeTimers();
@@ -20,7 +20,9 @@ it.each([
   'acts $expectedCount time(s) on two taps $intervalMs ms apart when isRepeatable is $isRepeatable',
   async ({ intervalMs, isRepeatable, expectedCount }) => {
     const onPress = jest.fn();
-    renderComponent(<Button label="Save" isRepeatable={isRepeatable} onPress={onPress} />);
+    renderComponent(
+      <AppPressable accessibilityLabel="Save" isRepeatable={isRepeatable} onPress={onPress} />,
+    );
 
     await pressAndWait(intervalMs);
     await pressAndWait(0);

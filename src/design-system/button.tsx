@@ -16,7 +16,6 @@ type ButtonProps = ButtonAction & {
   iconPosition?: 'start' | 'top';
   isBusy?: boolean;
   isDisabled?: boolean;
-  isRepeatable?: boolean;
   /** Defaults to `label`. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -42,7 +41,6 @@ export function Button({
   iconPosition = 'start',
   isBusy = false,
   isDisabled = false,
-  isRepeatable,
   accessibilityLabel = label,
   style,
 }: ButtonProps) {
@@ -55,7 +53,7 @@ export function Button({
       accessibilityLabel={accessibilityLabel}
       aria-busy={isBusy}
       isDisabled={isDisabled || isBusy}
-      isRepeatable={isRepeatable}
+
       onPress={onPress}
       style={[
         styles.button,

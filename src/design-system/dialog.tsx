@@ -27,8 +27,6 @@ type DialogPanelProps = DialogOptions & {
   onConfirm: PressHandler;
   /** Also called by Android's back button. A tap outside never closes a dialog. */
   onCancel: () => void;
-  isBusy?: boolean;
-  isConfirmDisabled?: boolean;
   children?: ReactNode;
 };
 
@@ -51,8 +49,6 @@ export function DialogPanel({
   isDestructive,
   onConfirm,
   onCancel,
-  isBusy,
-  isConfirmDisabled,
   children,
 }: DialogPanelProps) {
   const { t } = useTranslation('common');
@@ -77,15 +73,14 @@ export function DialogPanel({
                 <Button
                   variant="secondary"
                   label={cancelLabel ?? t('cancel')}
-                  isDisabled={isBusy}
+
                   onPress={onCancel}
                 />
               )}
               <Button
                 variant={isDestructive ? 'danger' : 'primary'}
                 label={confirmLabel}
-                isBusy={isBusy}
-                isDisabled={isConfirmDisabled}
+
                 onPress={onConfirm}
               />
             </ButtonRow>
