@@ -26,7 +26,7 @@ const CONTROL_ROLES = [
   'tab',
   'textbox',
 ];
-const MAX_FULL_HEIGHT = 6000;
+const MAX_FULL_HEIGHT_PX = 6000;
 const LOADING_TIMEOUT_MS = 5000;
 /** Lets measured layouts and transitions finish after a resize. */
 const LAYOUT_DELAY_MS = 400;
@@ -40,8 +40,8 @@ type CaptureOptions = {
   outputDirectory: string;
 };
 
-async function emulatePhone(page: Page, session: CDPSession, phone: Phone): Promise<void> {
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
+async function emulatePhone(page: Page, cdpSession: CDPSession, phone: Phone): Promise<void> {
+  await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
   await page.setViewportSize({ width: phone.width, height: phone.height });
 }
 
@@ -66,13 +66,13 @@ function measureOverflow(page: Page): Promise<number> {
 
 async function expandToFullHeight(page: Page, { width, height }: Phone): Promise<void> {
   const overflow = await measureOverflow(page);
-  await page.setViewportSize({ width, height: Math.min(height + overflow, MAX_FULL_HEIGHT) });
+  await page.setViewportSize({ width, height: Math.min(height + overflow, MAX_FULL_HEIGHT_PX) });
   await page.waitForTimeout(LAYOUT_DELAY_MS);
 }
 
 /** Uses the names that Chromium computes for assistive technology. */
-async function assertControlsAreNamed(session: CDPSession): Promise<void> {
-  const { nodes } = await session.send('Accessibility.getFullAXTree');
+async function assertControlsAreNamed(cdpSession: CDPSession): Promise<void> {
+  const { nodes } = await cdpSession.send('Accessibility.getFullAXTree');
   const unnamedRoles = nodes
     .filter(({ ignored, name }) => !ignored && !name?.value)
     .map(({ role }) => String(role?.value))
@@ -94,7 +94,7 @@ export async function captureScene(scene: NamedScene, options: CaptureOptions): 
     reducedMotion: 'reduce',
   });
   const page = await context.newPage();
-  const session = await context.newCDPSession(page);
+  const cdpSession = await context.newCDPSession(page);
   const app = createAppDriver(page, language);
   const saveScreenshot = async (suffix: string | number) => {
     const filePath = path.join(outputDirectory, `${scene.name}-${suffix}.png`);
@@ -104,7 +104,7 @@ export async function captureScene(scene: NamedScene, options: CaptureOptions): 
 
   try {
     for (const phone of phones) {
-      await emulatePhone(page, session, phone);
+      await emulatePhone(page, cdpSession, phone);
       if (phone === phones[0]) {
         await app.open(`${origin}/?fontScale=${fontScale}`);
         if (!scene.isFirstLaunch) await app.skipOnboarding();
@@ -116,7 +116,7 @@ export async function captureScene(scene: NamedScene, options: CaptureOptions): 
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       if (scene.isFullHeight) await expandToFullHeight(page, phone);
       await saveScreenshot(phone.width);
-      await assertControlsAreNamed(session);
+      await assertControlsAreNamed(cdpSession);
     }
   } catch (error) {
     await saveScreenshot('failure');

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { Keyboard, ScrollView, TextInput, type ScrollViewProps } from 'react-native';
 
-/** Room below a focused input for its hint or error. */
-const INPUT_CLEARANCE = 48;
+/** Space below a focused input for its hint or error. */
+const INPUT_BOTTOM_MARGIN = 48;
 
 /**
  * Keeps the focused input in view once the keyboard has shrunk the viewport. The platforms scroll
@@ -12,14 +12,14 @@ export function FormScrollView(props: Omit<ScrollViewProps, 'onLayout' | 'onScro
   const scrollView = useRef<ScrollView>(null);
   const scrollOffset = useRef(0);
 
-  function revealFocusedInput() {
+  function scrollToFocusedInput() {
     if (!Keyboard.isVisible()) return;
     const input = TextInput.State.currentlyFocusedInput();
     scrollView.current
       ?.getNativeScrollRef()
       ?.measureInWindow((_x, viewportY, _width, viewportHeight) => {
         input?.measureInWindow((_inputX, inputY, _inputWidth, inputHeight) => {
-          const overlap = inputY + inputHeight + INPUT_CLEARANCE - (viewportY + viewportHeight);
+          const overlap = inputY + inputHeight + INPUT_BOTTOM_MARGIN - (viewportY + viewportHeight);
           const distance = Math.min(overlap, inputY - viewportY);
           if (distance > 0) scrollView.current?.scrollTo({ y: scrollOffset.current + distance });
         });
@@ -28,7 +28,7 @@ export function FormScrollView(props: Omit<ScrollViewProps, 'onLayout' | 'onScro
 
   // iOS resizes the viewport before this event; Android resizes it afterwards, in `onLayout`.
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', revealFocusedInput);
+    const subscription = Keyboard.addListener('keyboardDidShow', scrollToFocusedInput);
     return () => subscription.remove();
   }, []);
 
@@ -39,7 +39,7 @@ export function FormScrollView(props: Omit<ScrollViewProps, 'onLayout' | 'onScro
       scrollEventThrottle={32}
       {...props}
       ref={scrollView}
-      onLayout={revealFocusedInput}
+      onLayout={scrollToFocusedInput}
       onScroll={(event) => {
         scrollOffset.current = event.nativeEvent.contentOffset.y;
       }}

@@ -18,22 +18,22 @@ export function useConfirm(): (options: DialogOptions) => Promise<boolean> {
   return useCallback(
     (options) =>
       new Promise((resolve) => {
-        function settleQuestion(isConfirmed: boolean) {
+        function resolveConfirmation(isConfirmed: boolean) {
           cancelPending.current = null;
           removeLayer(id);
           resolve(isConfirmed);
         }
 
         cancelPending.current?.();
-        cancelPending.current = () => settleQuestion(false);
+        cancelPending.current = () => resolveConfirmation(false);
         Keyboard.dismiss();
         setLayer(
           id,
           <DialogPanel
             key={options.title}
             {...options}
-            onConfirm={() => settleQuestion(true)}
-            onCancel={() => settleQuestion(false)}
+            onConfirm={() => resolveConfirmation(true)}
+            onCancel={() => resolveConfirmation(false)}
           />,
         );
       }),

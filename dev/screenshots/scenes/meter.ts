@@ -11,7 +11,7 @@ const OFFICE_SETUP: Partial<SessionSetup> = {
   roomTarget: { scale: 'NC', value: 35 },
 };
 
-async function record(app: AppDriver, input: ScriptedInput, setup?: Partial<SessionSetup>) {
+async function startRecording(app: AppDriver, input: ScriptedInput, setup?: Partial<SessionSetup>) {
   await app.setInput(input);
   await app.startSession(setup);
   await app.feed(input, 84);
@@ -21,7 +21,7 @@ async function record(app: AppDriver, input: ScriptedInput, setup?: Partial<Sess
 function createRecordingScene(act?: (app: AppDriver) => Promise<unknown>): Scene {
   return {
     async prepare(app) {
-      await record(app, 'compressorRoom');
+      await startRecording(app, 'compressorRoom');
       await act?.(app);
     },
   };
@@ -65,12 +65,12 @@ export const scenes: Scenes = {
     },
   },
   recording: createRecordingScene(),
-  'over-limit': { prepare: (app) => record(app, 'grinder', { standardId: 'eu' }) },
+  'over-limit': { prepare: (app) => startRecording(app, 'grinder', { standardId: 'eu' }) },
   overload: createRecordingScene((app) => app.feed({ levelDb: 112, isOverloaded: true }, 5)),
-  bands: { prepare: (app) => record(app, 'office', OFFICE_SETUP) },
+  bands: { prepare: (app) => startRecording(app, 'office', OFFICE_SETUP) },
   'band-session-level': {
     async prepare(app) {
-      await record(app, 'office', OFFICE_SETUP);
+      await startRecording(app, 'office', OFFICE_SETUP);
       await app.press(app.t('meter:chart.lastMinute'));
     },
   },

@@ -89,7 +89,7 @@ describe('thresholds', () => {
 });
 
 describe('time axis', () => {
-  const minute = Array<number>(60).fill(80);
+  const minuteLevelsDb = Array<number>(60).fill(80);
 
   it('spaces ticks over a rolling window that starts before the recording', () => {
     const { timeTicks } = layoutLevels([80], {
@@ -105,15 +105,13 @@ describe('time axis', () => {
 
   it('omits the badge of a mark that would cover the previous one', () => {
     const marks = [10, 11, 30].map((t) => ({ t, label: String(t) }));
-    expect(layoutLevels(minute, { marks }).marks.map(({ badge }) => badge !== null)).toEqual([
-      true,
-      false,
-      true,
-    ]);
+    expect(
+      layoutLevels(minuteLevelsDb, { marks }).marks.map(({ badge }) => badge !== null),
+    ).toEqual([true, false, true]);
   });
 
   it('keeps the highlight of an instant at the end visible', () => {
-    const { highlight } = layoutLevels(minute, { highlight: { startT: 60, endT: 60 } });
+    const { highlight } = layoutLevels(minuteLevelsDb, { highlight: { startT: 60, endT: 60 } });
     expect(highlight).toEqual({ x: 354, width: 4 });
   });
 

@@ -86,8 +86,8 @@ export function describePriorityTask(
   const { id, name } = priority.exposure.task;
   const { noActionDurationSec } = priority;
   const { verdict } = exposure;
-  const permitsTime = ['maxDuration', 'unrestricted'].includes(priority.limit.type);
-  const isUncertain = permitsTime && (exposure.isOverloaded || exposure.hasShortRecording);
+  const hasAllowedDuration = ['maxDuration', 'unrestricted'].includes(priority.limit.type);
+  const isUncertain = hasAllowedDuration && (exposure.isOverloaded || exposure.hasShortRecording);
   return {
     taskId: id,
     tone: verdict === 'ok' ? 'primary' : verdict,

@@ -21,10 +21,10 @@ function DeviceReferenceDialog({ onClose }: { onClose: () => void }) {
   });
 
   async function changeDeviceReference(): Promise<void> {
-    const newDb = form.submit()?.deviceReferenceDb;
-    if (newDb === undefined) return;
-    if (newDb === deviceReferenceDb) return onClose();
-    if (await save(() => calibration.changeDeviceReference(newDb))) onClose();
+    const newReferenceDb = form.submit()?.deviceReferenceDb;
+    if (newReferenceDb === undefined) return;
+    if (newReferenceDb === deviceReferenceDb) return onClose();
+    if (await save(() => calibration.changeDeviceReference(newReferenceDb))) onClose();
   }
 
   return (

@@ -22,7 +22,7 @@ export function OffsetFields({ average, ...fieldProps }: OffsetFieldsProps) {
   const { t, formatDb, formatSignedDb, formatNumber } = useFormatter();
   const typedDb = parseDecimal(fieldProps.value);
   const offsetDb = stepOffset(typedDb ?? 0, 0);
-  const stepDb = formatNumber(OFFSET_STEP_DB);
+  const stepText = formatNumber(OFFSET_STEP_DB);
   const setOffset = (newOffsetDb: number) => fieldProps.onChangeText(formatSignedDb(newOffsetDb));
   const hint =
     average && typedDb !== null && isInRange(typedDb, OFFSET_RANGE_DB)
@@ -41,7 +41,7 @@ export function OffsetFields({ average, ...fieldProps }: OffsetFieldsProps) {
       <View style={styles.stepper}>
         <IconButton
           icon="remove"
-          accessibilityLabel={t('calibration:offset.decrease', { stepDb })}
+          accessibilityLabel={t('calibration:offset.decrease', { stepDb: stepText })}
           isOutlined
           isRepeatable
           isDisabled={offsetDb === OFFSET_RANGE_DB.min}
@@ -62,7 +62,7 @@ export function OffsetFields({ average, ...fieldProps }: OffsetFieldsProps) {
         />
         <IconButton
           icon="add"
-          accessibilityLabel={t('calibration:offset.increase', { stepDb })}
+          accessibilityLabel={t('calibration:offset.increase', { stepDb: stepText })}
           isOutlined
           isRepeatable
           isDisabled={offsetDb === OFFSET_RANGE_DB.max}

@@ -26,7 +26,7 @@ function formatChange(changeDb: number, { t, formatDb }: Formatter): string {
 export function describeLeqChange(before: Session, after: Session, formatter: Formatter) {
   const { t } = formatter;
   const { changeDb, isClear, hasComparableAllowedTime } = calculateLeqChange(before, after);
-  const isSound = areLevelsComparable([before, after]);
+  const isComparable = areLevelsComparable([before, after]);
   const listFigures = (id: 'leq' | 'allowedTime'): Figure[] =>
     [before, after].map((session, index) => {
       const figure = getFigure(id, session, formatter);
@@ -39,12 +39,12 @@ export function describeLeqChange(before: Session, after: Session, formatter: Fo
     hasComparableAllowedTime &&
     allowedTimes.some(({ value }) => value !== formatter.formatAllowedTime(Infinity));
   const messages = [
-    !isSound && t('compare:change.unsound'),
-    isSound && !isClear && t('compare:change.unclear', { minChangeDb: MIN_CLEAR_CHANGE_DB }),
+    !isComparable && t('compare:change.unsound'),
+    isComparable && !isClear && t('compare:change.unclear', { minChangeDb: MIN_CLEAR_CHANGE_DB }),
     shouldShowAllowedTime && t('compare:change.exchangeRate', { standard, exchangeDb }),
   ];
   // The verdict tones are not used: a quieter session can still be over the limit.
-  const tone: Tone = isSound && isClear ? 'primary' : 'neutral';
+  const tone: Tone = isComparable && isClear ? 'primary' : 'neutral';
 
   return {
     tone,

@@ -27,8 +27,8 @@ export async function loadComparison(
     0,
     MAX_COMPARED_SESSION_COUNT,
   );
-  const found = await Promise.all(sessionIds.map((id) => library.findSession(id)));
-  const sessions = sortChronologically(found.filter((session) => session !== null));
+  const foundSessions = await Promise.all(sessionIds.map((id) => library.findSession(id)));
+  const sessions = sortChronologically(foundSessions.filter((session) => session !== null));
   if (sessions.length < MIN_COMPARED_SESSION_COUNT) return null;
 
   // A point is the maximum of its interval, so unequal intervals would raise the longest session.

@@ -32,7 +32,7 @@ export function DetailContent({ detail }: { detail: SessionDetail }) {
   // Where hearing is not at risk, the room rating is the result that the user came for.
   const isRoomFirst = verdict.status === 'ok';
 
-  async function revealTimeline(): Promise<void> {
+  async function scrollToTimeline(): Promise<void> {
     if (scrollY.current <= timelineY.current) return;
     const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();
     scrollView.current?.scrollTo({ y: timelineY.current, animated: !isMotionReduced });
@@ -40,7 +40,7 @@ export function DetailContent({ detail }: { detail: SessionDetail }) {
 
   function selectEvent(event: SessionEvent | null): void {
     setSelectedEvent(event);
-    if (event !== null) void revealTimeline();
+    if (event !== null) void scrollToTimeline();
   }
 
   return (

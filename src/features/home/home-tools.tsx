@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import type { SessionFilter } from '@/application/ports/storage';
-import { Band } from '@/design-system/band';
 import { Button, type ButtonAction } from '@/design-system/button';
+import { Panel } from '@/design-system/panel';
 import { spacing } from '@/design-system/tokens';
 import { useIsLargeText } from '@/design-system/use-is-stacked';
 import { useFormatter } from '@/features/common/use-formatter';
@@ -26,7 +26,7 @@ export function HomeTools({ filter, canCompare, onCompare }: HomeToolsProps) {
   const isLargeText = useIsLargeText();
 
   return (
-    <Band style={[styles.row, isLargeText && styles.wrapping]}>
+    <Panel style={[styles.row, isLargeText && styles.wrapping]}>
       <ToolButton
         icon="tasks"
         label={t('home:dailyExposure')}
@@ -43,7 +43,7 @@ export function HomeTools({ filter, canCompare, onCompare }: HomeToolsProps) {
         label={t('home:exportRegister')}
         onPress={() => exportRegister(filter)}
       />
-    </Band>
+    </Panel>
   );
 }
 

@@ -35,7 +35,7 @@ export function describeSessionRow(session: Session, formatter: Formatter) {
     getStandard(session.standardId).label,
     // An auto-name already holds one of these.
     ...[session.site, session.room, session.machine].filter(
-      (place) => place && !session.name.includes(place),
+      (location) => location && !session.name.includes(location),
     ),
     isTooShortForTwa(session.durationSec) ? t('exposure:tooShort') : null,
   ]);

@@ -16,8 +16,9 @@ import { SaveErrorBanner } from '@/features/common/recovery/save-error-banner';
 import { useFormatter } from '@/features/common/use-formatter';
 
 import { DisclaimerFooter } from './disclaimer-footer';
-import { ExposureBand } from './exposure-band';
-import { LiveBandChart, RatingBand } from './live-bands';
+import { ExposurePanel } from './exposure-panel';
+import { LiveBandChart } from './live-band-chart';
+import { RatingPanel } from './rating-panel';
 import { RecordingControls } from './recording-controls';
 import { RecordingHero } from './recording-hero';
 import { RollingChart } from './rolling-chart';
@@ -81,9 +82,9 @@ export function RecordingView({ session, pauseReason, onMark }: RecordingViewPro
         )}
       </Gutter>
       {chart === 'level' ? (
-        <ExposureBand session={session} />
+        <ExposurePanel session={session} />
       ) : (
-        <RatingBand target={session.roomTarget} />
+        <RatingPanel target={session.roomTarget} />
       )}
     </Screen>
   );

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/design-system/app-text';
-import { Band } from '@/design-system/band';
 import { Gutter } from '@/design-system/gutter';
 import { Icon } from '@/design-system/icon';
 import { Note } from '@/design-system/note';
+import { Panel } from '@/design-system/panel';
 import { spacing } from '@/design-system/tokens';
 import { useIsLargeText } from '@/design-system/use-is-stacked';
 import { useFormatter } from '@/features/common/use-formatter';
@@ -24,7 +24,7 @@ export function DisclaimerStep() {
         </AppText>
         {!isLargeText && <LevelIllustration />}
       </Gutter>
-      <Band style={styles.disclaimer}>
+      <Panel style={styles.disclaimer}>
         <View style={styles.titleLine}>
           <Icon name="alert" color="action" />
           <AppText role="heading" variant="bodyStrong" color="action" style={styles.title}>
@@ -32,7 +32,7 @@ export function DisclaimerStep() {
           </AppText>
         </View>
         <AppText color="secondary">{t('exposure:disclaimer.full')}</AppText>
-      </Band>
+      </Panel>
       <Gutter>
         <Note icon="privacy" text={t('onboarding:privacy')} />
       </Gutter>

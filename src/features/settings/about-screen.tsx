@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { AppText } from '@/design-system/app-text';
-import { Band } from '@/design-system/band';
 import { Gutter } from '@/design-system/gutter';
 import { Header } from '@/design-system/header';
 import { Hero } from '@/design-system/hero';
+import { Panel } from '@/design-system/panel';
 import { Screen } from '@/design-system/screen';
 import { SectionHeader } from '@/design-system/section-header';
 import { useApplication } from '@/features/common/application-context';
@@ -35,9 +35,9 @@ export function AboutScreen() {
       {topics.map(({ title, text }) => (
         <View key={title}>
           <SectionHeader title={title} />
-          <Band>
+          <Panel>
             <AppText color="secondary">{text}</AppText>
-          </Band>
+          </Panel>
         </View>
       ))}
     </Screen>

@@ -19,7 +19,7 @@ import { useFormatter } from '@/features/common/use-formatter';
 import { RoomTargetRow } from './room-target-row';
 import { SessionFields } from './session-fields';
 import { SessionFormError } from './session-form-error';
-import { toSessionFormInput } from './session-form-input';
+import { createSessionFormInput } from './session-form-input';
 import { describeShiftChange } from './shift-change-text';
 
 export function EditSessionScreen() {
@@ -36,7 +36,7 @@ function EditForm({ session }: { session: Session }) {
   const formatter = useFormatter();
   const { t } = formatter;
   const showToast = useToast();
-  const form = useForm(sessionFormSchema, toSessionFormInput(session, formatter));
+  const form = useForm(sessionFormSchema, createSessionFormInput(session, formatter));
   const [roomTarget, setRoomTarget] = useState(session.roomTarget);
   const hasNewTarget =
     roomTarget?.scale !== session.roomTarget?.scale ||

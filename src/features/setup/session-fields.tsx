@@ -11,7 +11,7 @@ import type { SessionForm } from './session-form-input';
 import { SuggestionField } from './suggestion-field';
 
 type SessionFieldsProps = {
-  /** From `useForm(sessionFormSchema, toSessionFormInput(…))`. */
+  /** From `useForm(sessionFormSchema, createSessionFormInput(…))`. */
   form: SessionForm;
   nameHint?: string;
   /** A full-bleed `Section` that follows the location fields, such as one with a `RoomTargetRow`. */

@@ -8,7 +8,7 @@ import type { useForm } from '@/features/common/forms/use-form';
 export type SessionForm = ReturnType<typeof useForm<typeof sessionFormSchema>>;
 
 /** The text that the fields of `SessionFields` show for `metadata`. */
-export function toSessionFormInput(
+export function createSessionFormInput(
   metadata: SessionMetadata,
   { formatNumber }: Formatter,
 ): z.input<typeof sessionFormSchema> {

@@ -7,7 +7,7 @@ import { useApplication, useSettings } from '@/features/common/application-conte
 import { useForm } from '@/features/common/forms/use-form';
 import { useFormatter } from '@/features/common/use-formatter';
 
-import { toSessionFormInput } from './session-form-input';
+import { createSessionFormInput } from './session-form-input';
 
 type SetupChoices = Pick<SessionSetup, 'standardId' | 'hasOctaveBands' | 'roomTarget'>;
 
@@ -29,7 +29,7 @@ export function useSetupForm(initialSetup: SessionSetup) {
     });
   }
 
-  const initialInput = toSessionFormInput(initialSetup, formatter);
+  const initialInput = createSessionFormInput(initialSetup, formatter);
   const form = useForm(sessionFormSchema, initialInput, (input) => ({
     name: initialSetup.name || createName(input, openedAtMs),
   }));

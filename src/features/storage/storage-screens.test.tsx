@@ -17,7 +17,7 @@ const CREATE_ROW = /^Create backup, /;
 const RESTORE_ROW = /^Restore a backup, /;
 const START_FRESH_ROW = /^Start fresh, /;
 
-function writeGarbage(_services: NodeServices, directory: string) {
+function writeInvalidDatabase(_services: NodeServices, directory: string) {
   writeFileSync(path.join(directory, DATABASE_FILE_NAME), 'not a database '.repeat(100));
 }
 
@@ -85,7 +85,7 @@ it('shows a banner from a failed write until a retry saves the inspection', asyn
 
 describe('a database that cannot be used', () => {
   it('is replaced by an empty one only after a confirmation', async () => {
-    const app = await renderApp({ beforeLaunch: writeGarbage });
+    const app = await renderApp({ beforeLaunch: writeInvalidDatabase });
     await press(START_FRESH_ROW);
     await press(t('cancel'));
     expect(screen.getByText(t('storage:openFailure.corrupt'))).toBeOnTheScreen();
@@ -97,7 +97,7 @@ describe('a database that cannot be used', () => {
   });
 
   it('is replaced by a backup', async () => {
-    const app = await renderApp({ beforeLaunch: writeGarbage });
+    const app = await renderApp({ beforeLaunch: writeInvalidDatabase });
     app.services.filePicker.selectFile(FIXTURE_PATH);
 
     await press(RESTORE_ROW);

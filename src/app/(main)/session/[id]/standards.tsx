@@ -1,1 +1,1 @@
-export { EveryStandardScreen as default } from '@/features/compare/every-standard-screen';
+export { AllStandardsScreen as default } from '@/features/compare/all-standards-screen';

@@ -20,16 +20,16 @@ import { useFormatter } from '@/features/common/use-formatter';
 
 import { StandardResultRow } from './standard-result-row';
 
-export function EveryStandardScreen() {
+export function AllStandardsScreen() {
   const { t } = useFormatter();
   return (
     <SessionRoute title={t('detail:allStandards.title')}>
-      {(session) => <EveryStandardView session={session} />}
+      {(session) => <AllStandardsView session={session} />}
     </SessionRoute>
   );
 }
 
-function EveryStandardView({ session }: { session: Session }) {
+function AllStandardsView({ session }: { session: Session }) {
   const { t, formatNumber } = useFormatter();
   const { library } = useApplication();
   const { standardId, shiftHours } = session;

@@ -4,8 +4,8 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { LiveState } from '@/application/recording/measurement';
 import { AppText } from '@/design-system/app-text';
-import { Band } from '@/design-system/band';
 import { DoseRing } from '@/design-system/charts/dose-ring';
+import { Panel } from '@/design-system/panel';
 import { spacing } from '@/design-system/tokens';
 import { useIsStacked } from '@/design-system/use-is-stacked';
 import type { OpenSession } from '@/domain/session/session';
@@ -22,7 +22,7 @@ const FIGURE_IDS = ['projectedTwa', 'allowedTime'] as const;
 function LiveDoseRing() {
   const { liveStore } = useApplication().recorder;
   const { t, formatPct } = useFormatter();
-  const [isExplained, setIsExplained] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const dose = useFocusedStore(
     liveStore,
     'summary',
@@ -34,20 +34,20 @@ function LiveDoseRing() {
 
   return (
     <>
-      <DoseRing {...dose} label={t('exposure:figure.dose')} onPress={() => setIsExplained(true)} />
-      {isExplained && <TermSheet term="dose" onClose={() => setIsExplained(false)} />}
+      <DoseRing {...dose} label={t('exposure:figure.dose')} onPress={() => setIsSheetOpen(true)} />
+      {isSheetOpen && <TermSheet term="dose" onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }
 
-export function ExposureBand({ session }: { session: OpenSession }) {
+export function ExposurePanel({ session }: { session: OpenSession }) {
   const { liveStore } = useApplication().recorder;
   const formatter = useFormatter();
   const isStacked = useIsStacked();
   const breachCount = useFocusedStore(liveStore, 'summary', (summary) => summary?.breachCount ?? 0);
 
   return (
-    <Band style={styles.band}>
+    <Panel style={styles.panel}>
       <LiveDoseRing />
       <View style={styles.figures}>
         <View style={isStacked ? styles.column : styles.row}>
@@ -63,13 +63,13 @@ export function ExposureBand({ session }: { session: OpenSession }) {
           {describeCalibration(session, formatter)}
         </AppText>
       </View>
-    </Band>
+    </Panel>
   );
 }
 
 const styles = StyleSheet.create({
   // The action bar below draws the bottom hairline.
-  band: { borderBottomWidth: 0, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  panel: { borderBottomWidth: 0, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   figures: { flex: 1, gap: spacing.xs },
   // Fixed columns: a MetricGrid would rewrap, and resize the chart, as the values change width.
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },

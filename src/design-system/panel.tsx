@@ -3,12 +3,12 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, sizes, spacing } from './tokens';
 
 /** A full-bleed surface between hairlines, for content other than rows. */
-export function Band({ style, ...viewProps }: ViewProps) {
-  return <View {...viewProps} style={[styles.band, style]} />;
+export function Panel({ style, ...viewProps }: ViewProps) {
+  return <View {...viewProps} style={[styles.panel, style]} />;
 }
 
 const styles = StyleSheet.create({
-  band: {
+  panel: {
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.md,
