@@ -30,14 +30,15 @@ it('keeps a number and its unit on one line', () => {
   expect(screen.getByText(/hands/).children).toEqual(['88\u00A0dB(A) for 4\u00A0h by 2 hands']);
 });
 
-it('renders a link as plain text and omits an image', () => {
-  renderComponent(
-    <ArticleBody
-      markdown={'[Guide](https://example.com)\n\n![Chart](https://example.com/a.png)'}
-    />,
-  );
+it('renders a link as plain text', () => {
+  renderComponent(<ArticleBody markdown="[Guide](https://example.com)" />);
 
   expect(screen.getByText('Guide').props.onPress).toBeUndefined();
+});
+
+it('omits an image', () => {
+  renderComponent(<ArticleBody markdown="![Chart](https://example.com/a.png)" />);
+
   expect(screen.UNSAFE_queryByType(Image)).toBeNull();
 });
 

@@ -27,8 +27,11 @@ function countWords(markdown: string): number {
 describe('bundled articles', () => {
   const englishArticles = readArticles('en');
 
-  it('has at least 12 in English, with distinct ids', () => {
+  it('has at least 12 in English', () => {
     expect(englishArticles.length).toBeGreaterThanOrEqual(12);
+  });
+
+  it('has distinct ids', () => {
     expect(new Set(listIds(englishArticles)).size).toBe(englishArticles.length);
   });
 

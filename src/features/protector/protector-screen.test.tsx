@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { addScriptedAssessment } from '@dev/sample-data/sample-assessments';
 import { addScriptedSession, expandSegments } from '@dev/sample-data/add-scripted-session';
-import { fill, navigate, press, runAction } from '@test/support/interactions';
+import { fill, press, runAction } from '@test/support/interactions';
 import { renderApp } from '@test/support/render-app';
 
 const ROW_LABEL = /^Hearing protector check/;
@@ -15,20 +15,34 @@ function renderSession() {
   });
 }
 
-it('checks a protector for an inspection, keeps it and prints it', async () => {
+async function enterProtector() {
   const app = await renderSession();
   await press(ROW_LABEL);
   await fill('NRR of the protector', ' 25,0 ');
   await fill('Make and model', 'Yellow <b>foam</b>');
+  return app;
+}
+
+it('shows the levels under a protector as its rating is typed', async () => {
+  await enterProtector();
 
   expect(screen.getByLabelText('Under the protector 89.0 dB(A)')).toBeOnTheScreen();
   expect(screen.getByLabelText('By Appendix B 80.0 dB(A)')).toBeOnTheScreen();
   expect(screen.getByLabelText('Lowest sufficient rating NRR 33')).toBeOnTheScreen();
   expect(screen.getByText(/meets OSHA's basic requirement of 90/)).toBeOnTheScreen();
+});
 
+it('summarizes a saved check without changing the verdict', async () => {
+  await enterProtector();
   await press('Save');
+
   expect(screen.getByLabelText(/NRR 25 · Insufficient$/)).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Limit exceeded' })).toBeOnTheScreen();
+});
+
+it('prints a saved check after a restart', async () => {
+  const app = await enterProtector();
+  await press('Save');
 
   await app.restartApp({ url: '/session/press/report' });
   expect(screen.getByLabelText('Report pages')).toHaveTextContent(
@@ -36,13 +50,17 @@ it('checks a protector for an inspection, keeps it and prints it', async () => {
   );
 });
 
-it('rejects a rating beyond the scale and removes a saved check', async () => {
+it('rejects a rating beyond the scale', async () => {
   await renderSession();
   await press(ROW_LABEL);
   await fill('NRR of the protector', '250');
   await press('Save');
   expect(screen.getByText('Enter a value between 0 and 33.')).toBeOnTheScreen();
+});
 
+it('removes a saved check', async () => {
+  await renderSession();
+  await press(ROW_LABEL);
   await fill('NRR of the protector', '33');
   await press('Save');
   await press(/NRR 33 · Adequate$/);
@@ -51,25 +69,39 @@ it('rejects a rating beyond the scale and removes a saved check', async () => {
   expect(screen.getByLabelText('Hearing protector check, Not checked')).toBeOnTheScreen();
 });
 
-it('asks for the LCeq of a typed task, and again after its level changes', async () => {
-  const task = { name: 'Sawing', durationMin: 60, source: 95 };
-  const script = { id: 'joiner', name: 'Joiner', standardId: 'eu' as const };
+const TYPED_TASK = { name: 'Sawing', durationMin: 60, source: 95 };
+const ASSESSMENT_SCRIPT = { id: 'joiner', name: 'Joiner', standardId: 'eu' as const };
+
+async function enterProtectorForTypedTask() {
   const app = await renderApp({
     url: '/assessment/joiner',
-    seed: (application) => addScriptedAssessment(application, { ...script, tasks: [task] }),
+    seed: (application) =>
+      addScriptedAssessment(application, { ...ASSESSMENT_SCRIPT, tasks: [TYPED_TASK] }),
   });
   await press(ROW_LABEL);
   await fill('SNR of the protector', '28');
   await fill('Highest LCeq of the typed tasks', '97');
+  return app;
+}
+
+it('uses the typed LCeq of a typed task on screen and in the PDF', async () => {
+  await enterProtectorForTypedTask();
   expect(screen.getByLabelText('Under the protector 73.0 dB(A)')).toBeOnTheScreen();
 
   await press('Save');
   await press('Export PDF');
   expect(screen.getByLabelText('Report pages')).toHaveTextContent(/Adequate.*73\.0.*SNR 28/);
+});
 
-  await navigate('/assessment/joiner');
+it('asks for the LCeq again after the level of a typed task changes', async () => {
+  const app = await enterProtectorForTypedTask();
+  await press('Save');
+
   await runAction(() =>
-    addScriptedAssessment(app.application, { ...script, tasks: [{ ...task, source: 104 }] }),
+    addScriptedAssessment(app.application, {
+      ...ASSESSMENT_SCRIPT,
+      tasks: [{ ...TYPED_TASK, source: 104 }],
+    }),
   );
   expect(screen.getByLabelText(/^Hearing protector check, Enter the LCeq/)).toBeOnTheScreen();
 });

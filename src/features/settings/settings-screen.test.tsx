@@ -81,20 +81,21 @@ describe('choices', () => {
 });
 
 describe('names for reports', () => {
-  it('stores trimmed text, and null for blank text', async () => {
+  it.each([
+    [
+      /^Inspector/,
+      '  Safety officer ',
+      { inspectorName: 'Safety officer', companyName: 'Plant services' },
+    ],
+    [/^Company/, '  ', { companyName: null }],
+  ])('stores the trimmed text of %s, or null if it is blank', async (rowLabel, text, expected) => {
     const app = await renderApp({ url: '/settings', settings: { companyName: 'Plant services' } });
 
-    await press(/^Inspector/);
-    await fill('Name', '  Safety officer ');
-    await press('Save');
-    await press(/^Company/);
-    await fill('Name', '  ');
+    await press(rowLabel);
+    await fill('Name', text);
     await press('Save');
 
-    expect(await loadStoredSettings(app)).toMatchObject({
-      inspectorName: 'Safety officer',
-      companyName: null,
-    });
+    expect(await loadStoredSettings(app)).toMatchObject(expected);
   });
 
   it('rejects more than 200 characters', async () => {
