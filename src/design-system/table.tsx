@@ -5,8 +5,8 @@ import { KeyValueRow } from './key-value-row';
 import { colors, sizes, spacing, type Tone } from './tokens';
 import { useIsLargeText } from './use-is-stacked';
 
-export type TableColumn = { title: string; /** Relative width; 1 by default. */ flex?: number };
-export type TableCell = string | { text: string; tone?: Tone };
+type TableColumn = { title: string; /** Relative width; 1 by default. */ flex?: number };
+type TableCell = string | { text: string; tone?: Tone };
 export type TableRow = { key: string; cells: readonly TableCell[]; isHighlighted?: boolean };
 
 type TableProps = {

@@ -21,7 +21,7 @@ export type LevelAxis = {
 };
 
 /** Whole decades around all finite `levelsDb`, with at least 1 dB to spare and a span of 30 dB. */
-export function getLevelRange(levelsDb: readonly number[]): Range {
+function getLevelRange(levelsDb: readonly number[]): Range {
   const finiteLevelsDb = levelsDb.filter(Number.isFinite);
   const firstDb = finiteLevelsDb[0] ?? DEFAULT_LEVEL_DB;
   // A 12 h series has too many values to spread into Math.max.

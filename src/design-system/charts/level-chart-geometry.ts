@@ -10,8 +10,8 @@ const MIN_HIGHLIGHT_WIDTH = 4;
 export type TimeSpan = { startT: number; endT: number };
 /** The highest level in an interval, so that no spike is hidden. `TimelinePoint` fits this type. */
 export type TracePoint = TimeSpan & { maxDb: number };
-export type ChartMark = { t: number; label: string };
-export type TimeTick = { t: number; x: number; anchor: 'start' | 'middle' | 'end' };
+type ChartMark = { t: number; label: string };
+type TimeTick = { t: number; x: number; anchor: 'start' | 'middle' | 'end' };
 
 export type LevelChartData = {
   /** One to four series, each in time order. The index selects the entry of `seriesStyles`. */

@@ -9,7 +9,7 @@ import {
 } from '@/domain/session/session-event';
 import { CHART_POINT_COUNTS, type Settings } from '@/domain/settings';
 
-export const PREVIEW_EVENT_COUNT = 3;
+const PREVIEW_EVENT_COUNT = 3;
 
 export type SessionDetail = {
   session: Session;
