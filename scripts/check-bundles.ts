@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { after, before, it } from 'node:test';
+import { after, before, test } from 'node:test';
 
 import { REPOSITORY_DIRECTORY, runExpoCli } from '@dev/expo-cli';
 
@@ -37,7 +37,7 @@ before(async () => {
 after(() => rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true }));
 
 for (const platform of PLATFORMS) {
-  it(`bundles index.tsx and no file from dev/ or test/ for ${platform}`, () => {
+  test(`bundles index.tsx and no file from dev/ or test/ for ${platform}`, () => {
     const sourcePaths = listSourcePaths(platform);
     assert.ok(sourcePaths.includes('/index.tsx'), 'the source map must list /index.tsx');
     assert.deepEqual(
@@ -47,7 +47,7 @@ for (const platform of PLATFORMS) {
   });
 }
 
-it(`keeps the Android bytecode within ${MAX_ANDROID_BYTECODE_BYTES} bytes`, (context) => {
+test(`keeps the Android bytecode within ${MAX_ANDROID_BYTECODE_BYTES} bytes`, (context) => {
   const sizeBytes = statSync(resolveBytecodePath('android')).size;
   context.diagnostic(`Android bytecode: ${sizeBytes} bytes`);
   assert.ok(sizeBytes <= MAX_ANDROID_BYTECODE_BYTES, `the bytecode has ${sizeBytes} bytes`);

@@ -11,13 +11,12 @@ import {
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { after, before, describe, it } from 'node:test';
+import { after, before, describe, test } from 'node:test';
 
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
 
 import { LANGUAGES } from '@/domain/language';
-
 import { REPOSITORY_DIRECTORY, runExpoCli } from '@dev/expo-cli';
 
 const BUNDLE_IDENTIFIER = 'app.decimark.meter';
@@ -93,7 +92,7 @@ before(async () => {
 after(() => rmSync(outputDirectory, { recursive: true }));
 
 describe('Android project', () => {
-  it('releases with only the microphone, audio settings and vibration permissions', async () => {
+  test('releases with only the microphone, audio settings and vibration permissions', async () => {
     assert.deepEqual(await mergePermissions('release'), [
       'android.permission.MODIFY_AUDIO_SETTINGS',
       'android.permission.RECORD_AUDIO',
@@ -101,30 +100,30 @@ describe('Android project', () => {
     ]);
   });
 
-  it('keeps INTERNET in development builds', async () => {
+  test('keeps INTERNET in development builds', async () => {
     assert.ok((await mergePermissions('debug')).includes(INTERNET));
   });
 
-  it('disables backup', async () => {
+  test('disables backup', async () => {
     assert.equal((await readApplication()).$['android:allowBackup'], 'false');
   });
 
-  it('declares no service', async () => {
+  test('declares no service', async () => {
     assert.equal((await readApplication()).service, undefined);
   });
 
-  it('is portrait only', async () => {
+  test('is portrait only', async () => {
     const [activity] = (await readApplication()).activity ?? [];
     assert.equal(activity?.$['android:screenOrientation'], 'portrait');
   });
 
-  it('has its application id', () => {
+  test('has its application id', () => {
     assert.ok(
       readOutput('android/app/build.gradle').includes(`applicationId '${BUNDLE_IDENTIFIER}'`),
     );
   });
 
-  it('has dark system bars', () => {
+  test('has dark system bars', () => {
     const sourceDirectory = `android/app/src/main/java/${BUNDLE_IDENTIFIER.replaceAll('.', '/')}`;
     assert.match(readOutput(`${sourceDirectory}/MainApplication.kt`), /MODE_NIGHT_YES/);
     assert.match(
@@ -133,14 +132,14 @@ describe('Android project', () => {
     );
   });
 
-  it('has an adaptive icon with a monochrome layer', () => {
+  test('has an adaptive icon with a monochrome layer', () => {
     assert.match(
       readOutput('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml'),
       /<monochrome /,
     );
   });
 
-  it('lists every language', () => {
+  test('lists every language', () => {
     const localeConfig = readOutput('android/app/src/main/res/xml/locales_config.xml');
     assert.deepEqual(localeConfig.match(/(?<=android:name=")[^"]+/g), LANGUAGES);
   });
@@ -149,46 +148,46 @@ describe('Android project', () => {
 describe('iOS project', () => {
   const readInfoPlist = () => plist.parse(readOutput('ios/Decimark/Info.plist'));
 
-  it('has no background mode', () => {
+  test('has no background mode', () => {
     assert.equal(readInfoPlist().UIBackgroundModes, undefined);
   });
 
-  it('excludes the database from backups', () => {
+  test('excludes the database from backups', () => {
     assert.match(readOutput('ios/Decimark/AppDelegate.swift'), /isExcludedFromBackup = true/);
   });
 
-  it('asks only for the microphone', () => {
+  test('asks only for the microphone', () => {
     const usageKeys = Object.keys(readInfoPlist()).filter((key) =>
       key.endsWith('UsageDescription'),
     );
     assert.deepEqual(usageKeys, ['NSMicrophoneUsageDescription']);
   });
 
-  it('has a privacy manifest without tracking or collected data', () => {
+  test('has a privacy manifest without tracking or collected data', () => {
     const manifest = plist.parse(readOutput('ios/Decimark/PrivacyInfo.xcprivacy'));
     assert.equal(manifest.NSPrivacyTracking, false);
     assert.deepEqual(manifest.NSPrivacyCollectedDataTypes, []);
     assert.notDeepEqual(manifest.NSPrivacyAccessedAPITypes, []);
   });
 
-  it('is portrait only', () => {
+  test('is portrait only', () => {
     assert.doesNotMatch(readInfoPlist().UISupportedInterfaceOrientations.join(), /Landscape/);
   });
 
-  it('has its bundle identifier', () => {
+  test('has its bundle identifier', () => {
     assert.ok(readOutput('ios/Decimark.xcodeproj/project.pbxproj').includes(BUNDLE_IDENTIFIER));
   });
 
-  it('has dark system bars', () => {
+  test('has dark system bars', () => {
     assert.equal(readInfoPlist().UIUserInterfaceStyle, 'Dark');
     assert.equal(readInfoPlist().UIStatusBarStyle, 'UIStatusBarStyleLightContent');
   });
 
-  it('lists every language', () => {
+  test('lists every language', () => {
     assert.deepEqual(readInfoPlist().CFBundleLocalizations, LANGUAGES);
   });
 
-  it('explains the microphone permission in every language', () => {
+  test('explains the microphone permission in every language', () => {
     for (const language of LANGUAGES) {
       const strings = readOutput(`ios/Decimark/Supporting/${language}.lproj/InfoPlist.strings`);
       assert.match(strings, /NSMicrophoneUsageDescription"? = ".*Decimark/);

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { StorageError } from '@/application/ports/storage-error';
 import { createFormatter } from '@/application/localization/formatter';
+import { StorageError } from '@/application/ports/storage-error';
 import { addScriptedSession } from '@dev/sample-data/add-scripted-session';
 import { navigate, press, runAction } from '@test/support/interactions';
 import { renderApp } from '@test/support/render-app';
 
 const { t } = createFormatter('en');
 
-it('opens on Home and switches tabs', async () => {
+test('opens on Home and switches tabs', async () => {
   const app = await renderApp();
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
 
@@ -18,12 +18,12 @@ it('opens on Home and switches tabs', async () => {
   expect(screen.getByRole('tab', { name: 'Settings' })).toBeSelected();
 });
 
-it('opens a link to a tab', async () => {
+test('opens a link to a tab', async () => {
   await renderApp({ url: '/knowledge' });
   expect(screen.getByRole('tab', { name: 'Knowledge' })).toBeSelected();
 });
 
-it('keeps every other route closed until the disclaimer is accepted', async () => {
+test('keeps every other route closed until the disclaimer is accepted', async () => {
   const app = await renderApp({ url: '/meter', settings: { disclaimerAccepted: false } });
   expect(app.getPathname()).toBe('/onboarding');
 
@@ -34,19 +34,19 @@ it('keeps every other route closed until the disclaimer is accepted', async () =
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
 });
 
-it('returns to onboarding when all data is deleted', async () => {
+test('returns to onboarding when all data is deleted', async () => {
   const app = await renderApp({ url: '/settings' });
   await runAction(app.application.deleteAllData);
   expect(app.getPathname()).toBe('/onboarding');
 });
 
-it('leads from an unknown link to Home', async () => {
+test('leads from an unknown link to Home', async () => {
   const app = await renderApp({ url: '/unknown' });
   await press('Go to Home');
   expect(app.getPathname()).toBe('/');
 });
 
-it('opens the database on retry after a failure', async () => {
+test('opens the database on retry after a failure', async () => {
   await renderApp({
     beforeLaunch: ({ storageProvider }) =>
       jest
@@ -60,7 +60,7 @@ it('opens the database on retry after a failure', async () => {
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
 });
 
-it('recovers a recording that a crash interrupted', async () => {
+test('recovers a recording that a crash interrupted', async () => {
   const app = await renderApp({
     seed: (application) =>
       addScriptedSession(application, { startedAt: '2027-01-01T08:00:00.000Z' }),

@@ -22,7 +22,7 @@ async function addWelder(application: Application): Promise<void> {
   });
 }
 
-it('builds a day from a recording and a typed level, shortens it and exports it', async () => {
+test('builds a day from a recording and a typed level, shortens it and exports it', async () => {
   const app = await renderApp({ url: '/assessments', seed: addSessions });
   await press('New assessment');
   await fill('Job or person', 'Welder');
@@ -63,7 +63,7 @@ it('builds a day from a recording and a typed level, shortens it and exports it'
   expect(screen.getByLabelText(/^Welder, Action, OSHA, 2 tasks, 5 h/)).toBeOnTheScreen();
 });
 
-it('refuses a day over 16 h and keeps the input', async () => {
+test('refuses a day over 16 h and keeps the input', async () => {
   const app = await renderApp({ url: '/assessment/welder/task', seed: addWelder });
   await press('Typed level');
   await fill('Average level (Leq)', '80');
@@ -76,7 +76,7 @@ it('refuses a day over 16 h and keeps the input', async () => {
   expect((await app.application.assessments.findAssessment('welder'))?.tasks).toHaveLength(1);
 });
 
-it('edits a task in place', async () => {
+test('edits a task in place', async () => {
   await renderApp({ url: '/assessment/welder', seed: addWelder });
   await press(/^Grinding, /);
   await fill('Hours a day', '1');
@@ -84,7 +84,7 @@ it('edits a task in place', async () => {
   expect(screen.getByLabelText('Daily dose 50 %')).toBeOnTheScreen();
 });
 
-it('deletes a task', async () => {
+test('deletes a task', async () => {
   await renderApp({ url: '/assessment/welder', seed: addWelder });
 
   await press(/^Grinding, /);
@@ -93,7 +93,7 @@ it('deletes a task', async () => {
   expect(screen.getByText('No tasks yet')).toBeOnTheScreen();
 });
 
-it('renames an assessment', async () => {
+test('renames an assessment', async () => {
   await renderApp({ url: '/assessments', seed: addWelder });
   await navigate('/assessment/welder');
   await press('More actions');
@@ -103,7 +103,7 @@ it('renames an assessment', async () => {
   expect(screen.getByRole('heading', { name: 'Fitter' })).toBeOnTheScreen();
 });
 
-it('deletes an assessment', async () => {
+test('deletes an assessment', async () => {
   await renderApp({ url: '/assessments', seed: addWelder });
   await navigate('/assessment/welder');
 

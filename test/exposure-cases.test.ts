@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 import * as z from 'zod';
 
+import { DOSE_THRESHOLDS, STANDARD_IDS } from '@/domain/exposure/standard';
+
 import exposureCases from './fixtures/exposure-cases.json';
 import { openTestApplication } from './support/open-test-application';
-import { DOSE_THRESHOLDS, STANDARD_IDS } from '@/domain/exposure/standard';
 
 test.each(exposureCases)(
   '$title',

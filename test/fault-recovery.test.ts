@@ -2,12 +2,12 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { openApplication } from '@/application/application';
+import { type StorageProvider } from '@/application/ports/storage';
 import { STANDARD_IDS } from '@/domain/exposure/standard';
 import { EVENT_TYPES } from '@/domain/session/session-event';
 import { createNodeServices } from '@dev/fakes/node-services';
 import { createSessionSetup } from '@dev/fakes/session-setup';
 import { createFaultyDisk, type FaultyDisk, waitForIdle } from '@test/support/faulty-disk';
-import { type StorageProvider } from '@/application/ports/storage';
 import { requireValue } from '@test/support/require-value';
 
 const RUN_COUNT = 500;

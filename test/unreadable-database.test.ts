@@ -1,10 +1,10 @@
-import { createTemporaryDirectory, openTestApplication } from '@test/support/open-test-application';
 import { expect, test } from 'vitest';
 
 import { createFormatter } from '@/application/localization/formatter';
 import { loadSessionReport } from '@/features/report/load-session-report';
 import { A4_PAPER } from '@/features/report/paper';
 import { renderSessionReport } from '@/features/report/session-report';
+import { createTemporaryDirectory, openTestApplication } from '@test/support/open-test-application';
 import { requireValue } from '@test/support/require-value';
 
 /** The loud first minute is stored; then the database rejects every read and write. */

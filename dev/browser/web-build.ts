@@ -3,6 +3,7 @@ import { createReadStream, statSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
+
 import { REPOSITORY_DIRECTORY, runExpoCli } from '@dev/expo-cli';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'dev/dist');

@@ -1,5 +1,6 @@
-import type { Segment } from '@dev/fakes/scripted-level-source';
 import * as z from 'zod';
+
+import type { Segment } from '@dev/fakes/scripted-level-source';
 
 import { parseInput } from './parse-input';
 

@@ -1,13 +1,14 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { createTemporaryDirectory } from '@test/support/open-test-application';
 import { expect, test } from 'vitest';
 import { WaveFile } from 'wavefile';
 
+import { createTemporaryDirectory } from '@test/support/open-test-application';
+import { createTone } from '@test/support/pcm-signals';
+
 import { replayFile } from './replay-file';
 import { parseReplayOptions } from './replay-options';
-import { createTone } from '@test/support/pcm-signals';
 
 async function replayContent(fileName: string, content: string | Uint8Array, args: string[] = []) {
   const filePath = path.join(createTemporaryDirectory(), fileName);

@@ -1,14 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { createNodeServices } from '@dev/fakes/node-services';
-import type { ScriptedLevelSource } from '@dev/fakes/scripted-level-source';
-import { createSessionSetup } from '@dev/fakes/session-setup';
-
 import { openApplication } from '@/application/application';
 import { roundDb } from '@/domain/acoustics/decibels';
 import { createPcmAnalyzer } from '@/domain/acoustics/pcm-analyzer';
 import { DEFAULT_DEVICE_REFERENCE_DB } from '@/domain/calibration/calibration';
+import { createNodeServices } from '@dev/fakes/node-services';
+import type { ScriptedLevelSource } from '@dev/fakes/scripted-level-source';
+import { createSessionSetup } from '@dev/fakes/session-setup';
 
 import { readSegments } from './read-segments';
 import { readWav } from './read-wav';

@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util';
+
 import * as z from 'zod';
 
 import { OFFSET_RANGE_DB } from '@/domain/calibration/calibration';

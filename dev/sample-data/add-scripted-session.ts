@@ -1,10 +1,3 @@
-import {
-  createScriptedReading,
-  type ScriptedLevel,
-  type Segment,
-} from '@dev/fakes/scripted-level-source';
-import { createSessionSetup } from '@dev/fakes/session-setup';
-
 import type { Application } from '@/application/application';
 import { createSessionHeader } from '@/application/recording/create-session-header';
 import { createSample, getCorrectionDb } from '@/domain/session/create-sample';
@@ -12,6 +5,12 @@ import type { Session, SessionHeader } from '@/domain/session/session';
 import { createSessionAccumulator } from '@/domain/session/session-accumulator';
 import { createEvent } from '@/domain/session/session-event';
 import { completeSession } from '@/domain/session/session-lifecycle';
+import {
+  createScriptedReading,
+  type ScriptedLevel,
+  type Segment,
+} from '@dev/fakes/scripted-level-source';
+import { createSessionSetup } from '@dev/fakes/session-setup';
 
 export type SessionScript = Partial<SessionHeader> & {
   /** One level per second. The default is 60 s at 70 dB. */

@@ -1,7 +1,7 @@
 import type { Application } from '@/application/application';
+import { getCurrentIsoTime } from '@/application/current-time';
 import type { Assessment, TaskSource } from '@/domain/assessment/assessment';
 import type { StandardId } from '@/domain/exposure/standard';
-import { getCurrentIsoTime } from '@/application/current-time';
 
 /** `source` is the id of a sample session, or a typed level in dB(A). */
 type TaskScript = { name: string; durationMin: number; source: string | number };

@@ -1,6 +1,5 @@
-import { type Scenario, SCENARIOS } from '@dev/fakes/scenarios';
-
 import type { Application } from '@/application/application';
+import { type Scenario, SCENARIOS } from '@dev/fakes/scenarios';
 
 import { addScriptedSession, type SessionScript } from './add-scripted-session';
 

@@ -17,11 +17,11 @@ import type { ReportContext } from '@/features/report/report-document';
 import { renderSessionReport } from '@/features/report/session-report';
 import { printPdf } from '@dev/browser/print-pdf';
 import { createNodeServices } from '@dev/fakes/node-services';
+import { createProtectorCheck } from '@dev/fakes/protector-check';
 import { addScriptedSession } from '@dev/sample-data/add-scripted-session';
 import { createExtremeScript } from '@dev/sample-data/extreme-session';
 import { loadSampleAssessments } from '@dev/sample-data/sample-assessments';
 import { loadSampleSessions } from '@dev/sample-data/sample-sessions';
-import { createProtectorCheck } from '@dev/fakes/protector-check';
 
 const SESSION_IDS = ['grinder', 'office', 'overload', 'short', 'extreme'];
 const ASSESSMENT_IDS = ['welder', 'technician', 'carpenter'];

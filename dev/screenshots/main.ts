@@ -7,11 +7,11 @@ import * as z from 'zod';
 import { LANGUAGES } from '@/domain/language';
 import { launchChromium } from '@dev/browser/launch-chromium';
 import { exportWebBuild, serveWebBuild } from '@dev/browser/web-build';
+import { REPOSITORY_DIRECTORY } from '@dev/expo-cli';
 
 import { captureReports } from './capture-reports';
 import { captureScene, PHONES } from './capture-scene';
 import { loadScenes } from './scene';
-import { REPOSITORY_DIRECTORY } from '@dev/expo-cli';
 
 const CONCURRENT_SCENE_COUNT = 2;
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');

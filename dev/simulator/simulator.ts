@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Clock } from '@/application/ports/device';
 import type { LevelSource, MicrophoneFailure } from '@/application/ports/level-source';
-import { READINGS_PER_SECOND, type Reading } from '@/domain/acoustics/reading';
+import { type Reading, READINGS_PER_SECOND } from '@/domain/acoustics/reading';
 import { createSystemClock } from '@/infrastructure/device/system-clock';
 import { createFakeDevice } from '@dev/fakes/fake-device';
 import { createFaultySqlDriver } from '@dev/fakes/faulty-sql-driver';

@@ -1,8 +1,8 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { assessDailyExposure } from '@/domain/assessment/daily-exposure';
-import { addScriptedAssessment } from '@dev/sample-data/sample-assessments';
 import { addScriptedSession, expandSegments } from '@dev/sample-data/add-scripted-session';
+import { addScriptedAssessment } from '@dev/sample-data/sample-assessments';
 import { createTypedTask } from '@test/support/create-task';
 import { openTestApplication } from '@test/support/open-test-application';
 
@@ -29,25 +29,25 @@ async function openWithAssessment() {
   return { ...application, assessment, loadAssessment, loadDosePct };
 }
 
-it('applies the published threshold, whatever the session used', async () => {
+test('applies the published threshold, whatever the session used', async () => {
   const { loadDosePct } = await openWithAssessment();
   expect(await loadDosePct()).toBeCloseTo(39.7, 1);
 });
 
-it('keeps an assessment unchanged when its session is deleted', async () => {
+test('keeps an assessment unchanged when its session is deleted', async () => {
   const { library, assessment, loadAssessment } = await openWithAssessment();
   await library.deleteSession('press');
   expect(await loadAssessment()).toEqual(assessment);
 });
 
-it('recalculates under another standard after the session is deleted', async () => {
+test('recalculates under another standard after the session is deleted', async () => {
   const { library, assessments, loadDosePct } = await openWithAssessment();
   await library.deleteSession('press');
   await assessments.updateSetup('operator', { standardId: 'osha' });
   expect(await loadDosePct()).toBeCloseTo(21.8, 1);
 });
 
-it('lists an assessment as using a session only while it has a task from it', async () => {
+test('lists an assessment as using a session only while it has a task from it', async () => {
   const { assessments } = await openWithAssessment();
   expect(await assessments.listAssessmentsUsingSession('press')).toEqual([
     { id: 'operator', name: 'Press operator' },
@@ -56,14 +56,14 @@ it('lists an assessment as using a session only while it has a task from it', as
   expect(await assessments.listAssessmentsUsingSession('press')).toEqual([]);
 });
 
-it('counts each of several concurrent steps', async () => {
+test('counts each of several concurrent steps', async () => {
   const { assessments, loadAssessment } = await openWithAssessment();
   const increaseDuration = () => assessments.stepTaskDuration('operator', 'operator-0', 'increase');
   await Promise.all([increaseDuration(), increaseDuration()]);
   expect((await loadAssessment())?.tasks[0]?.durationSec).toBe(270 * 60);
 });
 
-it('accepts tasks that total 16 h and rejects one minute more', async () => {
+test('accepts tasks that total 16 h and rejects one minute more', async () => {
   const { assessments, loadAssessment } = await openWithAssessment();
   await assessments.saveTask('operator', createTypedTask(70, 720));
   await expect(assessments.saveTask('operator', createTypedTask(70, 721))).rejects.toThrow(
@@ -73,7 +73,7 @@ it('accepts tasks that total 16 h and rejects one minute more', async () => {
   expect(durationsSec).toEqual([240 * 60, 720 * 60]);
 });
 
-it('deletes assessments with all data', async () => {
+test('deletes assessments with all data', async () => {
   const { assessments, deleteAllData } = await openWithAssessment();
   await deleteAllData();
   expect(await assessments.listAssessments()).toEqual([]);

@@ -1,3 +1,4 @@
+import { getCurrentIsoTime } from '@/application/current-time';
 import {
   type Assessment,
   createRecordedSource,
@@ -12,7 +13,6 @@ import type { DataVersion } from './data-version';
 import type { Services } from './ports/services';
 import type { AssessmentRepository } from './ports/storage';
 import type { SessionLibrary } from './sessions/session-library';
-import { getCurrentIsoTime } from '@/application/current-time';
 
 type AssessmentDependencies = {
   repository: AssessmentRepository;

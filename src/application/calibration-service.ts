@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { getCurrentIsoTime } from '@/application/current-time';
 import {
   type Calibration,
   type CalibrationInput,
@@ -11,7 +12,6 @@ import { isInRange } from '@/domain/input/decimal';
 import type { Services } from './ports/services';
 import type { CalibrationRepository } from './ports/storage';
 import type { SettingsService } from './settings-service';
-import { getCurrentIsoTime } from '@/application/current-time';
 
 export async function loadCalibrationService(
   repository: CalibrationRepository,

@@ -1,8 +1,8 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
+import { createProtectorCheck } from '@dev/fakes/protector-check';
 import { addScriptedSession } from '@dev/sample-data/add-scripted-session';
 import { createTemporaryDirectory, openTestApplication } from '@test/support/open-test-application';
-import { createProtectorCheck } from '@dev/fakes/protector-check';
 
 const CHECK = createProtectorCheck({ protectorName: 'Yellow earmuffs' });
 
@@ -26,20 +26,20 @@ async function openWithOwners() {
   return { ...application, session, sessionOwner, assessmentOwner, findRatingsDb };
 }
 
-it('replaces the check of one owner and leaves the other', async () => {
+test('replaces the check of one owner and leaves the other', async () => {
   const { protectorChecks, assessmentOwner, findRatingsDb } = await openWithOwners();
   await protectorChecks.saveCheck(assessmentOwner, { ...CHECK, ratingDb: 30 });
   expect(await findRatingsDb()).toEqual([25, 30]);
 });
 
-it('keeps a check when its owner is edited', async () => {
+test('keeps a check when its owner is edited', async () => {
   const { library, assessments, session, assessmentOwner, findRatingsDb } = await openWithOwners();
   await library.updateMetadata(session, { ...session, shiftHours: 12 });
   await assessments.updateSetup(assessmentOwner.id, { name: 'Fitter' });
   expect(await findRatingsDb()).toEqual([25, 25]);
 });
 
-it('deletes a check with its owner', async () => {
+test('deletes a check with its owner', async () => {
   const { library, assessments, session, assessmentOwner, findRatingsDb } = await openWithOwners();
   await library.deleteSession(session.id);
   expect(await findRatingsDb()).toEqual([undefined, 25]);
@@ -47,7 +47,7 @@ it('deletes a check with its owner', async () => {
   expect(await findRatingsDb()).toEqual([undefined, undefined]);
 });
 
-it('saves the check of an unsaved session once storage has space again', async () => {
+test('saves the check of an unsaved session once storage has space again', async () => {
   const app = await openTestApplication(createTemporaryDirectory());
   app.sqlDriver.setWritesFailing(true);
   const { id } = await app.recordSession([{ levelDb: 95, durationSec: 12 }]);

@@ -4,13 +4,13 @@ import { renderComponent } from '@test/support/render-component';
 
 import { AppText } from './app-text';
 
-it('uses the bundled font for Korean', () => {
+test('uses the bundled font for Korean', () => {
   renderComponent(<AppText variant="label">소음</AppText>, 'ko');
 
   expect(screen.getByText('소음')).toHaveStyle({ fontFamily: 'WantedSans-Bold' });
 });
 
-it('uses the system font at the same weight for Japanese', () => {
+test('uses the system font at the same weight for Japanese', () => {
   renderComponent(<AppText variant="label">騒音</AppText>, 'ja');
 
   expect(screen.getByText('騒音')).toHaveStyle({ fontWeight: '700' });

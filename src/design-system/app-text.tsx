@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { bindUnits } from './bind-units';
-import { colors, tones, type TextVariant, type Tone } from './tokens';
+import { colors, type TextVariant, type Tone, tones } from './tokens';
 import { useTextStyle } from './use-text-style';
 
 const foregroundColors = {

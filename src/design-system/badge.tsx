@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './app-text';
-import { radii, spacing, tones, type Tone } from './tokens';
+import { radii, spacing, type Tone, tones } from './tokens';
 
 export function Badge({ label, tone }: { label: string; tone: Tone }) {
   return (

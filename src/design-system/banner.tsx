@@ -5,7 +5,7 @@ import { AppText } from './app-text';
 import { Button, type ButtonAction } from './button';
 import { Icon, type IconName } from './icon';
 import { IconButton } from './icon-button';
-import { sizes, spacing, tones, type Tone } from './tokens';
+import { sizes, spacing, type Tone, tones } from './tokens';
 import { useAnnouncement } from './use-announcement';
 
 const TONE_ICONS: Record<Tone, IconName> = {

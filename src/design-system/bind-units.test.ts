@@ -1,8 +1,8 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { bindUnits } from './bind-units';
 
-it.each([
+test.each([
   ['under 80 dB(A) or', 'under 80_dB(A) or'],
   ['100 Hz to 4 kHz', '100_Hz to 4_kHz'],
   ['2 h 11 min', '2_h 11_min'],

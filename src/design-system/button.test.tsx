@@ -12,7 +12,7 @@ async function pressAndWait(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-it.each([
+test.each([
   { intervalMs: 200, isRepeatable: false, expectedCount: 1 },
   { intervalMs: DOUBLE_TAP_INTERVAL_MS, isRepeatable: false, expectedCount: 2 },
   { intervalMs: 200, isRepeatable: true, expectedCount: 2 },
@@ -31,7 +31,7 @@ it.each([
   },
 );
 
-it('ignores taps until the promise from onPress settles', async () => {
+test('ignores taps until the promise from onPress settles', async () => {
   const onPress = jest.fn(() => new Promise((resolve) => setTimeout(resolve, 3000)));
   renderComponent(<Button label="Save" onPress={onPress} />);
 
@@ -43,7 +43,7 @@ it('ignores taps until the promise from onPress settles', async () => {
   expect(onPress).toHaveBeenCalledTimes(2);
 });
 
-it('ignores taps while busy', async () => {
+test('ignores taps while busy', async () => {
   const onPress = jest.fn();
   renderComponent(<Button label="Save" isBusy onPress={onPress} />);
 

@@ -1,7 +1,7 @@
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { AppPressable, type PressHandler } from './app-pressable';
-import { AppText, getForegroundColor, type ForegroundColor } from './app-text';
+import { AppText, type ForegroundColor, getForegroundColor } from './app-text';
 import { Icon, type IconName } from './icon';
 import { colors, radii, sizes, spacing, tones } from './tokens';
 

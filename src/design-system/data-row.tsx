@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
 import { AppPressable, type PressHandler } from './app-pressable';
 import { AppText } from './app-text';
 import { Badge } from './badge';
 import { SelectionIndicator } from './selection-indicator';
-import { colors, sizes, spacing, tones, type Tone } from './tokens';
+import { colors, sizes, spacing, type Tone, tones } from './tokens';
 import { useIsStacked } from './use-is-stacked';
 
 type DataRowProps = Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> & {

@@ -13,7 +13,7 @@ function setContentHeight(height: number): void {
   fireEvent(screen.getByTestId('content'), 'layout', { nativeEvent: { layout: { height } } });
 }
 
-it('keeps its height until restartKey stops changing', () => {
+test('keeps its height until restartKey stops changing', () => {
   jest.useFakeTimers();
   render(createElement(0));
   setContentHeight(200);

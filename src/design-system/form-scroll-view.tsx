@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { Keyboard, ScrollView, TextInput, type ScrollViewProps } from 'react-native';
+import { Keyboard, ScrollView, type ScrollViewProps, TextInput } from 'react-native';
 
 /** Space below a focused input for its hint or error. */
 const INPUT_BOTTOM_MARGIN = 48;

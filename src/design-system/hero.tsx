@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './app-text';
-import { colors, radii, sizes, spacing, tones, type Tone } from './tokens';
+import { colors, radii, sizes, spacing, type Tone, tones } from './tokens';
 
 type HeroProps = {
   tone: Tone;

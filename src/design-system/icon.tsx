@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { getForegroundColor, type ForegroundColor } from './app-text';
+import { type ForegroundColor, getForegroundColor } from './app-text';
 import { iconGlyphs } from './icon-glyphs';
 import { sizes } from './tokens';
 

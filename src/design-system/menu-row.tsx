@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppPressable, type PressHandler } from './app-pressable';
 import { AppText, type ForegroundColor } from './app-text';
 import { Icon, type IconName } from './icon';
-import { SelectionIndicator, type SelectionControl } from './selection-indicator';
+import { type SelectionControl, SelectionIndicator } from './selection-indicator';
 import { colors, sizes, spacing, type Tone } from './tokens';
 import { useIsLargeText } from './use-is-stacked';
 

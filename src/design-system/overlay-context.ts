@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, type ReactNode, useContext } from 'react';
 
 export type OverlayHost = {
   /** Adds a modal layer on top, or updates the one that has this `id`. */

@@ -1,4 +1,4 @@
-import { useId, useLayoutEffect, type ReactNode } from 'react';
+import { type ReactNode, useId, useLayoutEffect } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useOverlayHost } from './overlay-context';

@@ -44,7 +44,7 @@ describe('a confirmation opened from an action sheet', () => {
     return onAnswer;
   }
 
-  it.each([
+  test.each([
     { buttonName: 'Delete', expected: true },
     { buttonName: 'Cancel', expected: false },
   ])('resolves to $expected on $buttonName', async ({ buttonName, expected }) => {
@@ -55,7 +55,7 @@ describe('a confirmation opened from an action sheet', () => {
     expect(onAnswer.mock.calls).toEqual([[expected]]);
   });
 
-  it('hides the screen from screen readers until it is answered', async () => {
+  test('hides the screen from screen readers until it is answered', async () => {
     await openConfirmation();
     expect(screen.queryByRole('button', { name: 'Export' })).toBeNull();
 
@@ -63,7 +63,7 @@ describe('a confirmation opened from an action sheet', () => {
     expect(screen.getByRole('button', { name: 'Export' })).toBeOnTheScreen();
   });
 
-  it('closes and resolves to false when its screen unmounts', async () => {
+  test('closes and resolves to false when its screen unmounts', async () => {
     const onAnswer = await openConfirmation();
 
     await act(async () => screen.rerender(<></>));
@@ -72,7 +72,7 @@ describe('a confirmation opened from an action sheet', () => {
     expect(onAnswer).toHaveBeenCalledWith(false);
   });
 
-  it("resolves to false on the platform's back action", async () => {
+  test("resolves to false on the platform's back action", async () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     const onAnswer = await openConfirmation();
 
@@ -86,7 +86,7 @@ describe('a confirmation opened from an action sheet', () => {
   });
 });
 
-it("shows the owner's value in a dialog's field after typing", () => {
+test("shows the owner's value in a dialog's field after typing", () => {
   function NoteDialog() {
     const [note, setNote] = useState('');
     return (
@@ -102,7 +102,7 @@ it("shows the owner's value in a dialog's field after typing", () => {
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('DOOR');
 });
 
-it('removes a toast after 2 s', async () => {
+test('removes a toast after 2 s', async () => {
   function SaveButton() {
     const showToast = useToast();
     return <Button label="Save" onPress={() => showToast('Saved')} />;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { clamp } from './charts/scale';
-import { colors, tones, type Tone } from './tokens';
+import { colors, type Tone, tones } from './tokens';
 
 type ProgressBarProps = {
   /** From 0 to 1; other values are clamped. */

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
+  type StyleProp,
   StyleSheet,
   View,
-  type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './app-text';
 import { Button, type ButtonAction } from './button';
 import { Icon, type IconName } from './icon';
-import { radii, sizes, spacing, tones, type Tone } from './tokens';
+import { radii, sizes, spacing, type Tone, tones } from './tokens';
 import { useAnnouncement } from './use-announcement';
 
 type StateKind = 'empty' | 'error' | 'notFound';

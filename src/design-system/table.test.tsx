@@ -15,13 +15,13 @@ function renderTable(fontScale: number) {
   );
 }
 
-it('reads a row with its column titles', () => {
+test('reads a row with its column titles', () => {
   renderTable(1);
 
   expect(screen.getByLabelText('Standard OSHA, Dose 143%, TWA 92.6')).toBeOnTheScreen();
 });
 
-it('stacks a row into a heading and labelled values at 200% text', () => {
+test('stacks a row into a heading and labelled values at 200% text', () => {
   renderTable(2);
 
   expect(screen.getByRole('heading', { name: 'OSHA' })).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { Platform, StyleSheet, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, type TextInputProps, View } from 'react-native';
 
 import { AppText } from './app-text';
 import { InputBox, type InputBoxProps } from './input-box';

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { colors, printColors, printTones, seriesStyles, tones } from './tokens';
 
@@ -30,23 +30,23 @@ const TEXT_COLORS = [colors.text, colors.textSecondary, colors.textTertiary];
 const SURFACES = [colors.background, colors.surface, colors.surfacePressed, colors.surfaceSelected];
 
 describe('text contrast of 4.5:1', () => {
-  it('is computed as published for #767676 on white', () => {
+  test('is computed as published for #767676 on white', () => {
     expect(getContrast('#767676', '#FFFFFF')).toBeCloseTo(4.54, 2);
   });
 
-  it('holds for text on every surface', () => {
+  test('holds for text on every surface', () => {
     expect(getLowestContrast(TEXT_COLORS, SURFACES)).toBeGreaterThanOrEqual(4.5);
   });
 
-  it('holds for placeholders', () => {
+  test('holds for placeholders', () => {
     expect(getContrast(colors.textDisabled, colors.surface)).toBeGreaterThanOrEqual(4.5);
   });
 
-  it('holds for the primary button', () => {
+  test('holds for the primary button', () => {
     expect(getContrast(colors.textOnPrimary, tones.primary.foreground)).toBeGreaterThanOrEqual(4.5);
   });
 
-  it.each(Object.entries(tones))(
+  test.each(Object.entries(tones))(
     'holds for the %s tone',
     (_name, { foreground, tint, heroFill }) => {
       expect(
@@ -55,7 +55,7 @@ describe('text contrast of 4.5:1', () => {
     },
   );
 
-  it.each(Object.entries(printTones))(
+  test.each(Object.entries(printTones))(
     'holds for the %s tone in print',
     (_name, { foreground, tint }) => {
       const foregrounds = [foreground, printColors.text, printColors.textSecondary];
@@ -67,11 +67,11 @@ describe('text contrast of 4.5:1', () => {
 });
 
 describe('graphic contrast of 3:1', () => {
-  it('holds for control borders', () => {
+  test('holds for control borders', () => {
     expect(getLowestContrast([colors.controlBorder], SURFACES)).toBeGreaterThanOrEqual(3);
   });
 
-  it.each(seriesStyles)(
+  test.each(seriesStyles)(
     'holds for the series $color on screen and in print',
     ({ color, printColor }) => {
       expect(getContrast(color, colors.background)).toBeGreaterThanOrEqual(3);

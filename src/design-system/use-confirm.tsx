@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useId, useRef } from 'react';
 import { Keyboard } from 'react-native';
 
-import { DialogPanel, type DialogOptions } from './dialog';
+import { type DialogOptions, DialogPanel } from './dialog';
 import { useOverlayHost } from './overlay-context';
 
 /**

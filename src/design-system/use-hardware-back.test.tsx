@@ -3,7 +3,7 @@ import { BackHandler, Platform } from 'react-native';
 
 import { useHardwareBack } from './use-hardware-back';
 
-it('consumes the back button on Android only, and only while it is enabled', () => {
+test('consumes the back button on Android only, and only while it is enabled', () => {
   const handlers = new Set<() => unknown>();
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, handler) => {
     handlers.add(handler as () => unknown);

@@ -3,7 +3,7 @@ import { Dimensions } from 'react-native';
 
 import { useIsStacked } from './use-is-stacked';
 
-it.each([
+test.each([
   { width: 360, fontScale: 1.15, expected: false },
   { width: 359, fontScale: 1, expected: true },
   { width: 390, fontScale: Math.fround(1.3), expected: true },

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextStyle } from 'react-native';
 
 import { fontFamilies } from './fonts';
-import { typography, type TextVariant } from './tokens';
+import { type TextVariant, typography } from './tokens';
 
 /** Wanted Sans has no kana or Han glyphs. */
 const SYSTEM_FONT_LANGUAGES = ['ja', 'zh-Hans'];

@@ -4,7 +4,7 @@ import { addScriptedSession } from '@dev/sample-data/add-scripted-session';
 import { press, runAction } from '@test/support/interactions';
 import { renderApp } from '@test/support/render-app';
 
-it('check 12: removes a deleted session from the list, and its samples for good', async () => {
+test('check 12: removes a deleted session from the list, and its samples for good', async () => {
   const app = await renderApp({
     async seed(application) {
       await addScriptedSession(application, { id: 'press', name: 'Press line' });

@@ -4,9 +4,9 @@ import { screen } from '@testing-library/react-native';
 
 import { EVENT_TYPES } from '@/domain/session/session-event';
 import { fill, press } from '@test/support/interactions';
+import { stopRecording } from '@test/support/meter-actions';
 import { parseCsv } from '@test/support/parse-csv';
 import { renderApp, type RenderedApp } from '@test/support/render-app';
-import { stopRecording } from '@test/support/meter-actions';
 import { requireValue } from '@test/support/require-value';
 
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
@@ -39,7 +39,7 @@ async function recordSession(app: RenderedApp): Promise<void> {
   await stopRecording();
 }
 
-it('check 10: the CSV has the automatic name, a header row and one row per event', async () => {
+test('check 10: the CSV has the automatic name, a header row and one row per event', async () => {
   const app = await renderApp({ settings: { businessMode: 'hvac' } });
   await recordSession(app);
   await press('Export CSV');
@@ -57,7 +57,7 @@ it('check 10: the CSV has the automatic name, a header row and one row per event
   );
 });
 
-it('check 11: an inspection and its PDF export use no network', async () => {
+test('check 11: an inspection and its PDF export use no network', async () => {
   const app = await renderApp();
   await recordSession(app);
   await press('Export PDF');

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { press } from '@test/support/interactions';
 import { renderApp } from '@test/support/render-app';
 
-it('check 1: shows an empty Home after the disclaimer and the HVAC mode', async () => {
+test('check 1: shows an empty Home after the disclaimer and the HVAC mode', async () => {
   const app = await renderApp({ settings: { disclaimerAccepted: false } });
   expect(screen.getByText(/Readings are indicative only/)).toBeOnTheScreen();
 
@@ -18,7 +18,7 @@ it('check 1: shows an empty Home after the disclaimer and the HVAC mode', async 
   });
 });
 
-it('check 2: explains a denied microphone and stores nothing', async () => {
+test('check 2: explains a denied microphone and stores nothing', async () => {
   const app = await renderApp();
   app.services.levelSource.setStartFailure('permissionDenied');
 

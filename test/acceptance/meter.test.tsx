@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import type { StandardId } from '@/domain/exposure/standard';
 import { navigate, press } from '@test/support/interactions';
 import { listSavedEvents, listSavedSessions, stopRecording } from '@test/support/meter-actions';
 import { renderApp } from '@test/support/render-app';
-import type { StandardId } from '@/domain/exposure/standard';
 
 async function startSession(defaultStandardId: StandardId) {
   const app = await renderApp({ url: '/meter', settings: { defaultStandardId } });

@@ -6,7 +6,7 @@ import { setFontScale } from '@test/support/set-font-scale';
 
 beforeEach(() => setFontScale(1));
 
-it('check 3: with OSHA selected, Standards shows 4 h at 95 dB and 2 h at 100 dB', async () => {
+test('check 3: with OSHA selected, Standards shows 4 h at 95 dB and 2 h at 100 dB', async () => {
   await renderApp({ url: '/settings', settings: { defaultStandardId: 'osha' } });
 
   await press(/^Standards/);
@@ -15,7 +15,7 @@ it('check 3: with OSHA selected, Standards shows 4 h at 95 dB and 2 h at 100 dB'
   expect(screen.getByLabelText(/^Level 100 dB\(A\), .*, Allowed time 2 h$/)).toBeOnTheScreen();
 });
 
-it('check 6: with NR-15 selected, Standards shows criterion 85 and exchange rate 5', async () => {
+test('check 6: with NR-15 selected, Standards shows criterion 85 and exchange rate 5', async () => {
   await renderApp({ url: '/settings' });
   await press(/^Default standard/);
   await press(/^NR-15/);

@@ -1,13 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { launchChromium } from '@dev/browser/launch-chromium';
-import { printPdf } from '@dev/browser/print-pdf';
-import { writeExports } from '@dev/replay/write-exports';
-import { addScriptedSession } from '@dev/sample-data/add-scripted-session';
-import { createExtremeScript } from '@dev/sample-data/extreme-session';
-import { loadSampleSessions } from '@dev/sample-data/sample-sessions';
-import { createTemporaryDirectory, openTestApplication } from '@test/support/open-test-application';
+import { type Browser } from 'playwright-core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { createFormatter } from '@/application/localization/formatter';
@@ -20,7 +14,13 @@ import {
   LETTER_PAPER,
 } from '@/features/report/paper';
 import { renderSessionReport } from '@/features/report/session-report';
-import { type Browser } from 'playwright-core';
+import { launchChromium } from '@dev/browser/launch-chromium';
+import { printPdf } from '@dev/browser/print-pdf';
+import { writeExports } from '@dev/replay/write-exports';
+import { addScriptedSession } from '@dev/sample-data/add-scripted-session';
+import { createExtremeScript } from '@dev/sample-data/extreme-session';
+import { loadSampleSessions } from '@dev/sample-data/sample-sessions';
+import { createTemporaryDirectory, openTestApplication } from '@test/support/open-test-application';
 import { requireValue } from '@test/support/require-value';
 
 let browser: Browser;

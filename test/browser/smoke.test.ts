@@ -1,10 +1,10 @@
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { createAppDriver } from '@dev/browser/app-driver';
 import { launchChromium } from '@dev/browser/launch-chromium';
 import { exportWebBuild, serveWebBuild } from '@dev/browser/web-build';
 
-it('goes from first launch to a saved inspection and through a reload, without errors or outside requests', async () => {
+test('goes from first launch to a saved inspection and through a reload, without errors or outside requests', async () => {
   await exportWebBuild();
   const server = await serveWebBuild();
   onTestFinished(server.close);

@@ -1,5 +1,7 @@
 import { closeSync, openSync, writeSync } from 'node:fs';
+
 import sqlite from 'node-sqlite3-wasm';
+
 import { requireValue } from './require-value';
 
 /** Runs one statement on the database file at `filePath`, and returns its rows. */

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router, type Href } from 'expo-router';
+import { type Href, router } from 'expo-router';
 
 import { DOUBLE_TAP_INTERVAL_MS } from '@/design-system/app-pressable';
 

@@ -1,13 +1,15 @@
-import { createNodeServices } from '@dev/fakes/node-services';
-import { createSessionSetup } from '@dev/fakes/session-setup';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+
 import { onTestFinished } from 'vitest';
 
 import { openApplication } from '@/application/application';
-import { type Segment } from '@dev/fakes/scripted-level-source';
 import { type SessionSetup } from '@/domain/session/session';
+import { createNodeServices } from '@dev/fakes/node-services';
+import { type Segment } from '@dev/fakes/scripted-level-source';
+import { createSessionSetup } from '@dev/fakes/session-setup';
+
 import { requireValue } from './require-value';
 
 export function createTemporaryDirectory() {

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { renderRouter } from 'expo-router/testing-library';
 
-import { openApplication, type Application } from '@/application/application';
+import { type Application, openApplication } from '@/application/application';
 import { READINGS_PER_SECOND } from '@/domain/acoustics/reading';
 import type { SessionSetup } from '@/domain/session/session';
 import type { Settings } from '@/domain/settings';

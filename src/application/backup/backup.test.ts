@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { MAX_BACKUP_SIZE_BYTES, type PickedFile } from '@/application/ports/backup';
@@ -9,9 +10,9 @@ import { addFixtureRecords } from '@dev/fixtures/add-fixture-records';
 import { addScriptedSession } from '@dev/sample-data/add-scripted-session';
 import { corruptRootPage, queryFile, readTables } from '@test/support/database-file';
 import { createTemporaryDirectory, openTestApplication } from '@test/support/open-test-application';
+import { requireValue } from '@test/support/require-value';
 
 import { createBackup } from './create-backup';
-import { requireValue } from '@test/support/require-value';
 
 type FileApplication = Awaited<ReturnType<typeof openFileApplication>>;
 

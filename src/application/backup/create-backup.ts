@@ -1,8 +1,8 @@
 import type { Application } from '@/application/application';
-import type { ExportResult } from '@/application/export/exporter';
-import type { FileType } from '@/application/ports/export';
 import { getCurrentIsoTime } from '@/application/current-time';
+import type { ExportResult } from '@/application/export/exporter';
 import { createDatedName } from '@/application/export/file-name';
+import type { FileType } from '@/application/ports/export';
 
 /** The generic types let every file manager, drive and mail app receive the file. */
 export const BACKUP_FILE_TYPE: FileType = {

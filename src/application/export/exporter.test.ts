@@ -1,12 +1,12 @@
 import { existsSync, readdirSync } from 'node:fs';
 
-import { createTemporaryDirectory, openTestApplication } from '@test/support/open-test-application';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { A4_PAPER } from '@/features/report/paper';
+import { createTemporaryDirectory, openTestApplication } from '@test/support/open-test-application';
+import { requireValue } from '@test/support/require-value';
 
 import { PRINT_TIMEOUT_MS } from './exporter';
-import { requireValue } from '@test/support/require-value';
 
 const PRINT_DOCUMENT = { html: '<p>Report</p>', paper: A4_PAPER };
 

@@ -14,9 +14,9 @@ import localizedFormat from 'dayjs/plugin/localizedFormat';
 
 import type { Clock } from '@/application/ports/device';
 import type { Language } from '@/domain/language';
+import { getSiteTime } from '@/domain/site-time';
 
 import type { Translate } from './create-i18n';
-import { getSiteTime } from '@/domain/site-time';
 
 dayjs.extend(localizedFormat);
 

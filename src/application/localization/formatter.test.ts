@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { LANGUAGES } from '@/domain/language';
 
@@ -8,11 +8,11 @@ const english = createFormatter('en');
 const german = createFormatter('de');
 
 describe('numbers', () => {
-  it('formats levels with one decimal and the decimal separator of the language', () => {
+  test('formats levels with one decimal and the decimal separator of the language', () => {
     expect([english.formatDb(90), german.formatDb(87.44)]).toEqual(['90.0', '87,4']);
   });
 
-  it.each([
+  test.each([
     [2.5, '+2.5'],
     [-2.5, '−2.5'],
     [0.04, '0.0'],
@@ -21,11 +21,11 @@ describe('numbers', () => {
     expect(english.formatSignedDb(differenceDb)).toBe(expected);
   });
 
-  it('omits trailing zeros from plain numbers', () => {
+  test('omits trailing zeros from plain numbers', () => {
     expect([8, 7.5, -0.001].map((value) => german.formatNumber(value))).toEqual(['8', '7,5', '0']);
   });
 
-  it.each([
+  test.each([
     [0, '0%'],
     [0.004, '<0.01%'],
     [0.41667, '0.42%'],
@@ -40,7 +40,7 @@ describe('numbers', () => {
 });
 
 describe('durations', () => {
-  it.each([
+  test.each([
     [0, '0 s'],
     [7, '7 s'],
     [274, '4 min 34 s'],
@@ -51,11 +51,11 @@ describe('durations', () => {
     expect(english.formatDuration(durationSec)).toBe(expected);
   });
 
-  it('omits seconds from a short duration of one minute or more', () => {
+  test('omits seconds from a short duration of one minute or more', () => {
     expect([59, 1139].map(english.formatShortDuration)).toEqual(['59 s', '18 min']);
   });
 
-  it.each([
+  test.each([
     [14_399.999999999998, '4 h'],
     [14_399.9, '3 h 59 min'],
     [28.9, '28 s'],
@@ -67,7 +67,7 @@ describe('durations', () => {
     expect(english.formatAllowedTime(allowedSec)).toBe(expected);
   });
 
-  it('formats a stopwatch', () => {
+  test('formats a stopwatch', () => {
     expect([7, 728, 3723].map(english.formatStopwatch)).toEqual(['0:07', '12:08', '1:02:03']);
   });
 });
@@ -79,15 +79,15 @@ describe('dates', () => {
     getUtcOffsetMin: () => utcOffsetMin,
   });
 
-  it('shifts the date and time by the UTC offset of the site', () => {
+  test('shifts the date and time by the UTC offset of the site', () => {
     expect(english.formatDateTime(epochMs, -180)).toBe('7 January 2027 22:15');
   });
 
-  it('reads a small UTC offset as minutes', () => {
+  test('reads a small UTC offset as minutes', () => {
     expect(english.formatTimeWithSeconds(epochMs, 15)).toBe('01:30:52');
   });
 
-  it.each([
+  test.each([
     ['de', '8. Januar 2027'],
     ['pl', '8 stycznia 2027'],
     ['pt-BR', '8 de janeiro de 2027'],
@@ -97,7 +97,7 @@ describe('dates', () => {
     expect(createFormatter(language).formatDate(epochMs, 0)).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['2027-01-08T14:59Z', 'Today'],
     ['2027-01-08T15:00Z', 'Yesterday'],
     ['2027-01-09T15:00Z', 'Friday 8 January'],
@@ -106,7 +106,7 @@ describe('dates', () => {
     expect(english.formatDayHeading(epochMs, 540, createClock(nowIso, 540))).toBe(expected);
   });
 
-  it('has a distinct day heading in every language', () => {
+  test('has a distinct day heading in every language', () => {
     const clock = createClock('2027-06-01T00:00Z', 0);
     const headings = LANGUAGES.map((language) =>
       createFormatter(language).formatDayHeading(epochMs, 0, clock),
@@ -114,12 +114,12 @@ describe('dates', () => {
     expect(new Set(headings).size).toBe(LANGUAGES.length);
   });
 
-  it('labels UTC offsets', () => {
+  test('labels UTC offsets', () => {
     expect([0, 330, -180].map(english.formatUtcOffset)).toEqual(['UTC', 'UTC+05:30', 'UTC−03:00']);
   });
 });
 
-it('interpolates user text literally', () => {
+test('interpolates user text literally', () => {
   const duration = '<b>$t(back) {{hours}} $&';
   expect(english.t('common:duration.over', { duration })).toBe(`Over ${duration}`);
 });

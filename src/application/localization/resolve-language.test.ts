@@ -1,8 +1,8 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { resolveLanguage } from './resolve-language';
 
-it.each([
+test.each([
   [['pt-PT'], 'pt-BR'],
   [['zh-CN'], 'zh-Hans'],
   [['zh-Hans-HK'], 'zh-Hans'],
@@ -15,6 +15,6 @@ it.each([
   expect(resolveLanguage(null, languageTags)).toBe(expected);
 });
 
-it('prefers the override to the preference list', () => {
+test('prefers the override to the preference list', () => {
   expect(resolveLanguage('ko', ['de-DE'])).toBe('ko');
 });

@@ -1,4 +1,4 @@
-import { LANGUAGES, type Language } from '@/domain/language';
+import { type Language, LANGUAGES } from '@/domain/language';
 
 const TRADITIONAL_CHINESE_TAG = /^zh-(hant|tw|hk|mo)\b/i;
 

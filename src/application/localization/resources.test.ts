@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
 
 import { LANGUAGES } from '@/domain/language';
+import { requireValue } from '@test/support/require-value';
 
 import { RESOURCES } from './resources';
-import { requireValue } from '@test/support/require-value';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 

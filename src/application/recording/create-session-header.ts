@@ -1,8 +1,8 @@
+import { getCurrentIsoTime } from '@/application/current-time';
 import type { Services } from '@/application/ports/services';
 import type { Calibration } from '@/domain/calibration/calibration';
 import type { SessionHeader, SessionSetup } from '@/domain/session/session';
 import type { Settings } from '@/domain/settings';
-import { getCurrentIsoTime } from '@/application/current-time';
 
 /** Copies everything that a session's results and report depend on. */
 export function createSessionHeader(

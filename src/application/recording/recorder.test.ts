@@ -1,11 +1,11 @@
-import { openTestApplication, type TestApplication } from '@test/support/open-test-application';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { createSessionClock } from '@/domain/session/clock-time';
 import { type Session } from '@/domain/session/session';
 import { type EventType } from '@/domain/session/session-event';
-import { requireValue } from '@test/support/require-value';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { openTestApplication, type TestApplication } from '@test/support/open-test-application';
+import { requireValue } from '@test/support/require-value';
 
 let app: TestApplication;
 

@@ -1,12 +1,12 @@
+import { beforeEach, describe, expect, test, vi } from 'vitest';
+
+import { StorageError } from '@/application/ports/storage-error';
+import { EVENT_TYPES } from '@/domain/session/session-event';
 import {
   createTemporaryDirectory,
   openTestApplication,
   type TestApplication,
 } from '@test/support/open-test-application';
-import { beforeEach, describe, expect, test, vi } from 'vitest';
-
-import { StorageError } from '@/application/ports/storage-error';
-import { EVENT_TYPES } from '@/domain/session/session-event';
 import { requireValue } from '@test/support/require-value';
 
 let directory: string;

@@ -1,14 +1,14 @@
+import fc from 'fast-check';
+import { beforeEach, describe, expect, test } from 'vitest';
+
+import { type Page, type SessionFilter } from '@/application/ports/storage';
+import { EVENT_TYPES } from '@/domain/session/session-event';
 import {
   addScriptedSession,
   expandSegments,
   type SessionScript,
 } from '@dev/sample-data/add-scripted-session';
 import { openTestApplication, type TestApplication } from '@test/support/open-test-application';
-import fc from 'fast-check';
-import { beforeEach, describe, expect, test } from 'vitest';
-
-import { EVENT_TYPES } from '@/domain/session/session-event';
-import { type Page, type SessionFilter } from '@/application/ports/storage';
 
 let app: TestApplication;
 

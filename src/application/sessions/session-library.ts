@@ -1,6 +1,6 @@
-import { type ExposurePeriod, sumDurationsSec } from '@/domain/exposure/dose';
 import type { DataVersion } from '@/application/data-version';
 import type { Page, SessionChanges, SessionFilter, Storage } from '@/application/ports/storage';
+import { type ExposurePeriod, sumDurationsSec } from '@/domain/exposure/dose';
 import type { Session, SessionMetadata } from '@/domain/session/session';
 import type { EventType, SessionEvent } from '@/domain/session/session-event';
 import { applySessionMetadata } from '@/domain/session/session-lifecycle';

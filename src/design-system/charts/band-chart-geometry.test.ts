@@ -1,11 +1,11 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { layoutBandChart } from './band-chart-geometry';
 
 const SIZE = { width: 288, height: 168 };
 
-it('flags only the bars that exceed their target', () => {
+test('flags only the bars that exceed their target', () => {
   const { bands } = layoutBandChart(
     [44, 45, 45.1].map((levelDb) => ({ label: '', levelDb, targetDb: 45 })),
     SIZE,
@@ -13,15 +13,15 @@ it('flags only the bars that exceed their target', () => {
   expect(bands.map(({ bar }) => bar?.isAboveTarget)).toEqual([false, false, true]);
 });
 
-it('draws no bar for a band without a level', () => {
+test('draws no bar for a band without a level', () => {
   expect(layoutBandChart([{ label: '63', levelDb: null }], SIZE).bands[0]?.bar).toBeNull();
 });
 
-it('draws no curve without a target', () => {
+test('draws no curve without a target', () => {
   expect(layoutBandChart([{ label: '63', levelDb: 50 }], SIZE).targetPath).toBe('');
 });
 
-it('keeps the bars of two series visible, apart and inside the plot', () => {
+test('keeps the bars of two series visible, apart and inside the plot', () => {
   const levelArbitrary = fc.double({ min: 0, max: 130, noNaN: true });
   const bandArbitrary = fc.record({
     label: fc.constant(''),

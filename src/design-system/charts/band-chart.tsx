@@ -1,7 +1,7 @@
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { colors, seriesStyles, tones } from '../tokens';
-import { layoutBandChart, type Bar, type ChartBand } from './band-chart-geometry';
+import { type Bar, type ChartBand, layoutBandChart } from './band-chart-geometry';
 import { ChartFrame, type ChartFrameProps, type ChartSize } from './chart-frame';
 import { ChartLabel } from './chart-label';
 import { CHART_LINE_HEIGHT } from './level-axis';

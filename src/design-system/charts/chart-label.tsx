@@ -1,6 +1,6 @@
 import { Text } from 'react-native-svg';
 
-import { getForegroundColor, type ForegroundColor } from '../app-text';
+import { type ForegroundColor, getForegroundColor } from '../app-text';
 import { useTextStyle } from '../use-text-style';
 import { CHART_FONT_SIZE } from './level-axis';
 

@@ -22,7 +22,7 @@ function getStrokeColors(): string[] {
   return screen.UNSAFE_getAllByType(Path).map(({ props }) => props.stroke);
 }
 
-it('labels the thresholds and times of a level chart', () => {
+test('labels the thresholds and times of a level chart', () => {
   renderComponent(
     <LevelChart
       summary="Timeline"
@@ -39,7 +39,7 @@ it('labels the thresholds and times of a level chart', () => {
   expect(screen.getByText('Limit 90')).toBeOnTheScreen();
 });
 
-it('marks a less certain band with an asterisk', () => {
+test('marks a less certain band with an asterisk', () => {
   const bands = [
     { label: '63', levelDb: 50, isLessCertain: true },
     { label: '125', levelDb: 45 },
@@ -51,7 +51,7 @@ it('marks a less certain band with an asterisk', () => {
   expect(getSvgTexts()).toEqual(expect.arrayContaining(['63*', '125']));
 });
 
-it.each([
+test.each([
   { percent: 100, expectedTone: 'primary' },
   { percent: 143, expectedTone: 'overLimit' },
 ] as const)('draws a dose of $percent% in the $expectedTone tone', ({ percent, expectedTone }) => {

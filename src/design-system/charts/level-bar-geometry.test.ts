@@ -1,17 +1,17 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { layoutLevelBar, LEVEL_BAR_LABEL_WIDTH } from './level-bar-geometry';
 
-it('places ticks on a linear scale from 40 to 120 dB', () => {
+test('places ticks on a linear scale from 40 to 120 dB', () => {
   expect(layoutLevelBar([90, 80], 320).tickXs).toEqual([160, 200]);
 });
 
-it('draws one tick where the action level equals the limit', () => {
+test('draws one tick where the action level equals the limit', () => {
   expect(layoutLevelBar([85, 85], 320).tickXs).toEqual([180]);
 });
 
-it('keeps labels apart at any phone width', () => {
+test('keeps labels apart at any phone width', () => {
   const thresholdsArbitrary = fc.array(fc.integer({ min: 75, max: 95 }), { maxLength: 3 });
   fc.assert(
     fc.property(thresholdsArbitrary, fc.integer({ min: 240, max: 560 }), (thresholdsDb, width) => {

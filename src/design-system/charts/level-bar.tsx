@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import Svg, { Rect } from 'react-native-svg';
 
-import { colors, durationsMs, tones, type Tone } from '../tokens';
+import { colors, durationsMs, type Tone, tones } from '../tokens';
 import { ChartLabel } from './chart-label';
 import { layoutLevelBar, LEVEL_BAR_RANGE_DB } from './level-bar-geometry';
 import { createScale } from './scale';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import {
   findNearestPoint,
@@ -27,7 +27,7 @@ function layoutLevels(levelsDb: number[], data: Partial<LevelChartData> = {}, si
 const levelsArbitrary = fc.array(fc.double({ min: 20, max: 140, noNaN: true }), { minLength: 1 });
 
 describe('level axis', () => {
-  it.each([
+  test.each([
     { levelsDb: [35], expected: [100, 30] },
     { levelsDb: [74, 97], expected: [100, 70] },
     { levelsDb: [119], expected: [120, 80] },
@@ -36,7 +36,7 @@ describe('level axis', () => {
     expect([levelTicks[0]?.levelDb, levelTicks.at(-1)?.levelDb]).toEqual(expected);
   });
 
-  it('keeps every level and threshold strictly inside the plot', () => {
+  test('keeps every level and threshold strictly inside the plot', () => {
     fc.assert(
       fc.property(levelsArbitrary, (levelsDb) => {
         const { plot, getY } = layoutLevels(levelsDb);
@@ -45,30 +45,30 @@ describe('level axis', () => {
     );
   });
 
-  it('ignores points outside the time span', () => {
+  test('ignores points outside the time span', () => {
     const { levelTicks } = layoutLevels([130, 80, 80], { timeSpan: { startT: 1, endT: 3 } });
     expect(levelTicks[0]?.levelDb).toBe(100);
   });
 });
 
 describe('trace', () => {
-  it('passes through a one-second spike in 12 hours', () => {
+  test('passes through a one-second spike in 12 hours', () => {
     const levelsDb = Array.from({ length: 43_200 }, (_, t) => (t === 20_000 ? 118 : 60));
     const { traces, getX, getY } = layoutLevels(levelsDb);
     expect(traces[0]?.linePath).toContain(`L${getX(20_000.5)} ${getY(118)}L`);
   });
 
-  it('draws a single point across the plot', () => {
+  test('draws a single point across the plot', () => {
     const { traces, plot, getY } = layoutLevels([80]);
     const y = getY(80);
     expect(traces[0]?.linePath).toBe(`M${plot.left} ${y}L193 ${y}L${plot.right} ${y}`);
   });
 
-  it('is empty for an empty series', () => {
+  test('is empty for an empty series', () => {
     expect(layoutLevels([]).traces).toEqual([{ linePath: '', areaPath: '' }]);
   });
 
-  it('ends a shorter series early on the shared time axis', () => {
+  test('ends a shorter series early on the shared time axis', () => {
     const { traces, getY } = layoutLevels([], {
       series: [createPoints([80, 80]), createPoints([75])],
     });
@@ -77,12 +77,12 @@ describe('trace', () => {
 });
 
 describe('thresholds', () => {
-  it('draws the limit over an action level that equals it', () => {
+  test('draws the limit over an action level that equals it', () => {
     const { thresholds } = layoutLevels([80], { thresholds: [{ ...LIMIT, levelDb: 85 }, ACTION] });
     expect(thresholds.map(({ label }) => label)).toEqual(['Action', 'Limit']);
   });
 
-  it('starts the over-limit colour at the limit', () => {
+  test('starts the over-limit colour at the limit', () => {
     const { limitY, getY } = layoutLevels([80, 95]);
     expect(limitY).toBe(getY(90));
   });
@@ -91,7 +91,7 @@ describe('thresholds', () => {
 describe('time axis', () => {
   const minuteLevelsDb = Array<number>(60).fill(80);
 
-  it('spaces ticks over a rolling window that starts before the recording', () => {
+  test('spaces ticks over a rolling window that starts before the recording', () => {
     const { timeTicks } = layoutLevels([80], {
       timeSpan: { startT: -59, endT: 1 },
       timeTickCount: 3,
@@ -99,23 +99,23 @@ describe('time axis', () => {
     expect(timeTicks.map(({ t }) => t)).toEqual([-59, -29, 1]);
   });
 
-  it('repeats no tick for a short series', () => {
+  test('repeats no tick for a short series', () => {
     expect(layoutLevels([80, 80]).timeTicks.map(({ t }) => t)).toEqual([0, 1, 2]);
   });
 
-  it('omits the badge of a mark that would cover the previous one', () => {
+  test('omits the badge of a mark that would cover the previous one', () => {
     const marks = [10, 11, 30].map((t) => ({ t, label: String(t) }));
     expect(
       layoutLevels(minuteLevelsDb, { marks }).marks.map(({ badge }) => badge !== null),
     ).toEqual([true, false, true]);
   });
 
-  it('keeps the highlight of an instant at the end visible', () => {
+  test('keeps the highlight of an instant at the end visible', () => {
     const { highlight } = layoutLevels(minuteLevelsDb, { highlight: { startT: 60, endT: 60 } });
     expect(highlight).toEqual({ x: 354, width: 4 });
   });
 
-  it.each([
+  test.each([
     { x: -50, expectedDb: 70 },
     { x: 193, expectedDb: 80 },
     { x: 900, expectedDb: 90 },

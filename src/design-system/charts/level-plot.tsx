@@ -5,7 +5,7 @@ import { colors, seriesStyles, tones } from '../tokens';
 import type { ChartSize } from './chart-frame';
 import { ChartLabel } from './chart-label';
 import { CHART_LINE_HEIGHT } from './level-axis';
-import { MARK_RADIUS, type LevelChartGeometry } from './level-chart-geometry';
+import { type LevelChartGeometry, MARK_RADIUS } from './level-chart-geometry';
 import { LevelGrid } from './level-grid';
 import { THRESHOLD_DASH_ARRAYS } from './threshold-layout';
 

@@ -4,7 +4,7 @@ import Svg, { Line } from 'react-native-svg';
 
 import { AppText } from '../app-text';
 import { spacing, tones } from '../tokens';
-import { THRESHOLD_DASH_ARRAYS, type Threshold } from './threshold-layout';
+import { type Threshold, THRESHOLD_DASH_ARRAYS } from './threshold-layout';
 
 const SWATCH = { width: 16, height: 2 };
 

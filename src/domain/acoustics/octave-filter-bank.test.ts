@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { analyzeBuffers, calculateSettledLeqDb, createTone } from '@test/support/pcm-signals';
 
@@ -37,31 +37,36 @@ function createPinkNoise(bandLevelDbfs: number, sampleRateHz: number): Float32Ar
 }
 
 describe.each([44_100, 48_000, 96_000])('octave bands at %i Hz', (sampleRateHz) => {
-  it.each(BANDS)('read a centre tone within 0.2 dB at $bandHz Hz', ({ centerHz, bandIndex }) => {
+  test.each(BANDS)('read a centre tone within 0.2 dB at $bandHz Hz', ({ centerHz, bandIndex }) => {
     const gainDb = measureToneGainsDb(centerHz, sampleRateHz)[bandIndex] ?? NaN;
 
     expect(Math.abs(gainDb)).toBeLessThanOrEqual(0.2);
   });
 
-  it.each(BANDS)('read a $bandHz Hz tone 17 dB lower in other bands', ({ centerHz, bandIndex }) => {
-    const gainsDb = measureToneGainsDb(centerHz, sampleRateHz);
+  test.each(BANDS)(
+    'read a $bandHz Hz tone 17 dB lower in other bands',
+    ({ centerHz, bandIndex }) => {
+      const gainsDb = measureToneGainsDb(centerHz, sampleRateHz);
 
-    expect(Math.max(...gainsDb.filter((_, index) => index !== bandIndex))).toBeLessThanOrEqual(-17);
-  });
+      expect(Math.max(...gainsDb.filter((_, index) => index !== bandIndex))).toBeLessThanOrEqual(
+        -17,
+      );
+    },
+  );
 
-  it('read a tone on the edge between two bands 3 dB down in both', () => {
+  test('read a tone on the edge between two bands 3 dB down in both', () => {
     const gainsDb = measureToneGainsDb(1000 * 10 ** 0.15, sampleRateHz);
 
     expect(gainsDb.slice(4, 6)).toEqual([expect.closeTo(-3, 1), expect.closeTo(-3, 1)]);
   });
 
-  it('read pink noise within 0.5 dB of its ideal levels', () => {
+  test('read pink noise within 0.5 dB of its ideal levels', () => {
     const levelsDb = measureBandLevelsDb(createPinkNoise(-40, sampleRateHz), sampleRateHz);
 
     expect(Math.max(...levelsDb.map((levelDb) => Math.abs(levelDb + 40)))).toBeLessThanOrEqual(0.5);
   });
 
-  it.each([9000, 10_000, 11_500, 14_000, 17_000, 20_000, 21_500])(
+  test.each([9000, 10_000, 11_500, 14_000, 17_000, 20_000, 21_500])(
     'keep a %i Hz tone 50 dB down in every band up to 2 kHz',
     (frequencyHz) => {
       const gainsDb = measureToneGainsDb(frequencyHz, sampleRateHz);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { analyzeBuffers, createTone, splitSamples } from '@test/support/pcm-signals';
 
@@ -8,13 +8,13 @@ function createReferenceTone(durationSec: number, sampleRateHz = 48_000) {
 }
 
 describe('createPcmAnalyzer', () => {
-  it.each([44_100, 48_000])('emits one reading per complete 100 ms at %i Hz', (sampleRateHz) => {
+  test.each([44_100, 48_000])('emits one reading per complete 100 ms at %i Hz', (sampleRateHz) => {
     expect(
       analyzeBuffers([createReferenceTone(1.09, sampleRateHz)], { sampleRateHz }),
     ).toHaveLength(10);
   });
 
-  it('adds the input gain to every level', () => {
+  test('adds the input gain to every level', () => {
     const readings = analyzeBuffers([createReferenceTone(1)], {
       inputGainDb: 23.3,
       hasOctaveBands: true,
@@ -28,11 +28,11 @@ describe('createPcmAnalyzer', () => {
     expect(readings[9]?.bandLevelsDbfs?.[4]).toBeCloseTo(3.3, 1);
   });
 
-  it('reports no band levels when bands are off', () => {
+  test('reports no band levels when bands are off', () => {
     expect(analyzeBuffers([createReferenceTone(0.1)])[0]?.bandLevelsDbfs).toBeNull();
   });
 
-  it.each([
+  test.each([
     [0.98, true],
     [-0.98, true],
     [0.979, false],
@@ -45,7 +45,7 @@ describe('createPcmAnalyzer', () => {
     expect(flags).toEqual([false, isOverloaded, false]);
   });
 
-  it('gives identical readings for any split into buffers', () => {
+  test('gives identical readings for any split into buffers', () => {
     const options = { sampleRateHz: 44_100, hasOctaveBands: true };
     const sweep = Float32Array.from({ length: 44_100 }, (_, index) =>
       Math.sin(index ** 2 / 30_000),
@@ -59,7 +59,7 @@ describe('createPcmAnalyzer', () => {
     );
   });
 
-  it('reads digital silence after a sound as the floor of -94 dBFS', () => {
+  test('reads digital silence after a sound as the floor of -94 dBFS', () => {
     const readings = analyzeBuffers([createReferenceTone(0.1), new Float32Array(9600)], {
       hasOctaveBands: true,
     });
@@ -73,13 +73,13 @@ describe('createPcmAnalyzer', () => {
     });
   });
 
-  it('ignores a DC offset', () => {
+  test('ignores a DC offset', () => {
     const readings = analyzeBuffers([createReferenceTone(1).map((sample) => sample + 0.5)]);
 
     expect(readings[9]?.cWeightedDbfs).toBeCloseTo(-20, 2);
   });
 
-  it.each([NaN, Infinity, -Infinity])('skips only the 100 ms that hold %d', (sample) => {
+  test.each([NaN, Infinity, -Infinity])('skips only the 100 ms that hold %d', (sample) => {
     const samples = createReferenceTone(0.3);
     samples[9599] = sample;
 
@@ -90,7 +90,7 @@ describe('createPcmAnalyzer', () => {
     expect(readings[1]?.bandLevelsDbfs?.[4]).toBeCloseTo(-20, 0);
   });
 
-  it.each([
+  test.each([
     [{ sampleRateHz: 4000 }, '[8000, 384000] for frequency weighting, received 4000'],
     [{ sampleRateHz: NaN }, 'received NaN'],
     [{ sampleRateHz: 16_000, hasOctaveBands: true }, '[44100, 384000] for octave bands'],

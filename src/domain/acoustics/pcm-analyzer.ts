@@ -1,6 +1,6 @@
 import { convertEnergyToDb } from './decibels';
 import { createOctaveFilterBank } from './octave-filter-bank';
-import { READINGS_PER_SECOND, type Reading } from './reading';
+import { type Reading, READINGS_PER_SECOND } from './reading';
 import { createWeightingFilter } from './weighting-filter';
 
 export type PcmAnalyzerOptions = {

@@ -1,8 +1,8 @@
 import {
+  type BiquadPoles,
   calculateSquaredMagnitude,
   prewarpFrequency,
   transformBilinear,
-  type BiquadPoles,
 } from './biquad';
 
 /** C is `cHighPass` followed by `lowPass`. A is C followed by `aHighPass`. */

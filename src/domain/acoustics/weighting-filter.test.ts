@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { analyzeBuffers, calculateSettledLeqDb, createTone } from '@test/support/pcm-signals';
 
@@ -30,17 +30,17 @@ function measureErrorDb({ frequencyHz, aDb, cDb }: TableRow, sampleRateHz: numbe
 }
 
 describe.each([44_100, 48_000])('A and C weighting at %i Hz', (sampleRateHz) => {
-  it.each(TABLE_ROWS.slice(0, -1))('is within 0.2 dB of $aDb and $cDb dB', (row) => {
+  test.each(TABLE_ROWS.slice(0, -1))('is within 0.2 dB of $aDb and $cDb dB', (row) => {
     expect(measureErrorDb(row, sampleRateHz)).toBeLessThanOrEqual(0.2);
   });
 
-  it.each(TABLE_ROWS.slice(-1))('is within the class 1 tolerance of 3 dB at 20 kHz', (row) => {
+  test.each(TABLE_ROWS.slice(-1))('is within the class 1 tolerance of 3 dB at 20 kHz', (row) => {
     expect(measureErrorDb(row, sampleRateHz)).toBeLessThanOrEqual(3);
   });
 });
 
 describe('A and C weighting at other sample rates', () => {
-  it.each([
+  test.each([
     [8000, 0.4],
     [16_000, 0.2],
     [22_050, 0.2],

@@ -1,10 +1,10 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { createTypedTask } from '@test/support/create-task';
 
 import { stepDurationSec } from './duration-step';
 
-it.each([
+test.each([
   [0.5, 0.5, 1],
   [1, 1, 2],
   [10, 9, 15],
@@ -17,7 +17,7 @@ it.each([
   expect(stepDurationSec(task, [task], 'increase')).toBe(longerMin * 60);
 });
 
-it('stops where the tasks total 16 h', () => {
+test('stops where the tasks total 16 h', () => {
   const task = createTypedTask(90, 120);
   expect(stepDurationSec(task, [task, createTypedTask(70, 835)], 'increase')).toBe(125 * 60);
 });

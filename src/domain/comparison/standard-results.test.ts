@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { DOSE_THRESHOLDS, STANDARD_IDS } from '@/domain/exposure/standard';
 import { addScriptedSession, expandSegments } from '@dev/sample-data/add-scripted-session';
@@ -12,7 +12,7 @@ const levels = expandSegments([
   { levelDb: 93.4, durationSec: 15, lcPeakDb: 132 },
 ]);
 
-it.each(DOSE_THRESHOLDS)(
+test.each(DOSE_THRESHOLDS)(
   'equals a recording made under each standard, with the %s threshold',
   async (doseThreshold) => {
     const { application, library } = await openTestApplication();

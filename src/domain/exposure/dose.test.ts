@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
+import { requireValue } from '@test/support/require-value';
+
 import {
   calculateAllowedTimeSec,
   calculateDosePct,
@@ -8,7 +10,6 @@ import {
   calculateTwaDb,
 } from './dose';
 import { getStandard, STANDARD_IDS } from './standard';
-import { requireValue } from '@test/support/require-value';
 
 const osha = getStandard('osha');
 const niosh = getStandard('niosh');

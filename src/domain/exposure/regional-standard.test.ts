@@ -1,8 +1,8 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { getRegionalStandardId } from './regional-standard';
 
-it.each([
+test.each([
   ['US', 'osha'],
   ['BR', 'nr15'],
   ['KR', 'kosha'],

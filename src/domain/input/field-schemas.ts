@@ -1,8 +1,9 @@
 import * as z from 'zod';
 
+import { roundDb } from '@/domain/acoustics/decibels';
+
 import { isInRange, type NumberRange, parseDecimal } from './decimal';
 import { cleanText, isTextWithinLength } from './text';
-import { roundDb } from '@/domain/acoustics/decibels';
 
 export const MAX_NAME_LENGTH = 80;
 const MAX_TEXT_LENGTH = 200;

@@ -1,10 +1,12 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createRecordedSource, type Task } from '@/domain/assessment/assessment';
 import { STANDARD_IDS, type StandardId } from '@/domain/exposure/standard';
 import { parseForm } from '@/domain/input/field-schemas';
+import { createProtectorCheck } from '@dev/fakes/protector-check';
 import type { Segment } from '@dev/fakes/scripted-level-source';
+import { createTypedTask } from '@test/support/create-task';
 import { openTestApplication } from '@test/support/open-test-application';
 
 import {
@@ -16,8 +18,6 @@ import {
 import { createProtectorFormSchema } from './protector-form';
 import { getAssessmentNoise, getSessionNoise, type ProtectorNoise } from './protector-noise';
 import { assessProtector } from './protector-result';
-import { createProtectorCheck } from '@dev/fakes/protector-check';
-import { createTypedTask } from '@test/support/create-task';
 
 function createNoise(leqDb: number, overrides: Partial<ProtectorNoise> = {}): ProtectorNoise {
   return {
@@ -47,7 +47,7 @@ function getTaskNoise(standardId: StandardId, tasks: Task[]): ProtectorNoise {
 }
 
 describe('published examples', () => {
-  it.each([
+  test.each([
     ['oshaAppendixB', 'earmuffs', 98, 25, 80],
     ['oshaField', 'earmuffs', 98, 25, 89],
     ['niosh', 'earmuffs', 98, 25, 86.25],
@@ -66,11 +66,11 @@ describe('published examples', () => {
     },
   );
 
-  it('gives the Appendix B level beside the field derating', () => {
+  test('gives the Appendix B level beside the field derating', () => {
     expect(assessProtector(createProtectorCheck(), createNoise(98))?.appendixBLevelDb).toBe(80);
   });
 
-  it('never credits a negative attenuation', () => {
+  test('never credits a negative attenuation', () => {
     const check = createProtectorCheck({
       method: 'niosh',
       protectorType: 'otherPlugs',
@@ -81,7 +81,7 @@ describe('published examples', () => {
 });
 
 describe('status', () => {
-  it.each([
+  test.each([
     [69.9, 'overProtection'],
     [70, 'adequate'],
     [80, 'adequate'],
@@ -93,7 +93,7 @@ describe('status', () => {
     ).toBe(status);
   });
 
-  it.each([
+  test.each([
     ['osha', 'adequate'],
     ['nr15', 'adequate'],
     ['niosh', 'insufficient'],
@@ -105,7 +105,7 @@ describe('status', () => {
     );
   });
 
-  it('defaults to the method of the standard', () => {
+  test('defaults to the method of the standard', () => {
     expect(STANDARD_IDS.map((id) => getDefaultMethod(id))).toEqual([
       'oshaField',
       'niosh',
@@ -117,20 +117,20 @@ describe('status', () => {
 });
 
 describe('lowest sufficient rating', () => {
-  it('is rounded up', () => {
+  test('is rounded up', () => {
     expect(assessProtector(createProtectorCheck(), createNoise(94.1))?.lowestRatingDb).toBe(26);
   });
 
-  it('does not exist when the scale ends first', () => {
+  test('does not exist when the scale ends first', () => {
     expect(assessProtector(createProtectorCheck(), createNoise(105))?.lowestRatingDb).toBeNull();
   });
 
-  it('is 0 when only the C-weighted level is high', () => {
+  test('is 0 when only the C-weighted level is high', () => {
     const noise = createNoise(72, { measuredLceqDb: 92 });
     expect(assessProtector(createProtectorCheck({ method: 'snr' }), noise)?.lowestRatingDb).toBe(0);
   });
 
-  it('separates the insufficient ratings from the others', () => {
+  test('separates the insufficient ratings from the others', () => {
     const checks = fc.record({
       method: fc.constantFrom(...PROTECTOR_METHODS),
       protectorType: fc.constantFrom(...PROTECTOR_TYPES),
@@ -157,12 +157,12 @@ describe('lowest sufficient rating', () => {
 });
 
 describe('noise of a session', () => {
-  it('gives no credit for a short shift', async () => {
+  test('gives no credit for a short shift', async () => {
     const result = await assessSession([{ levelDb: 100, durationSec: 20 }], { shiftHours: 0.5 });
     expect(result).toMatchObject({ protectedLevelDb: 91, status: 'insufficient' });
   });
 
-  it('counts the levels under the dose threshold in a long shift', async () => {
+  test('counts the levels under the dose threshold in a long shift', async () => {
     const segments = [
       { levelDb: 85, durationSec: 10 },
       { levelDb: 79.9, durationSec: 10 },
@@ -175,17 +175,17 @@ describe('noise of a session', () => {
     expect(result).toMatchObject({ protectedLevelDb: 86.2, status: 'insufficient' });
   });
 
-  it('adds one exchange rate for a shift of 16 h', async () => {
+  test('adds one exchange rate for a shift of 16 h', async () => {
     const result = await assessSession([{ levelDb: 92, durationSec: 20 }], { shiftHours: 16 });
     expect(result).toMatchObject({ protectedLevelDb: 88, status: 'insufficient' });
   });
 
-  it('has a level when the TWA is null', async () => {
+  test('has a level when the TWA is null', async () => {
     const result = await assessSession([{ levelDb: 75, durationSec: 20 }]);
     expect(result).toMatchObject({ protectedLevelDb: 66, lowestRatingDb: 0 });
   });
 
-  it.each([
+  test.each([
     ['an overload', { levelDb: 90, durationSec: 20, isOverloaded: true }],
     ['a short recording', { levelDb: 90, durationSec: 5 }],
     ['a peak over the ceiling', { levelDb: 90, durationSec: 20, lcPeakDb: 141 }],
@@ -193,7 +193,7 @@ describe('noise of a session', () => {
     expect((await assessSession([segment]))?.status).toBe('inconclusive');
   });
 
-  it('stays insufficient after an overload', async () => {
+  test('stays insufficient after an overload', async () => {
     const result = await assessSession([{ levelDb: 105, durationSec: 20, isOverloaded: true }]);
     expect(result?.status).toBe('insufficient');
   });
@@ -207,26 +207,26 @@ describe('noise of an assessment', () => {
     typedLeqDb: 95,
   });
 
-  it('is that of the loudest task, however short', () => {
+  test('is that of the loudest task, however short', () => {
     const noise = getTaskNoise('osha', [createTypedTask(70, 420), createTypedTask(104, 6)]);
     expect(noise).toMatchObject({ leqDb: 104, loudestTaskName: '104 dB' });
   });
 
-  it('uses a typed LCeq only for the typed level that it was entered for', () => {
+  test('uses a typed LCeq only for the typed level that it was entered for', () => {
     const assessAt = (levelDb: number) =>
       assessProtector(snrCheck, getTaskNoise('eu', [createTypedTask(levelDb, 120)]));
     expect(assessAt(95)?.protectedLevelDb).toBe(73);
     expect(assessAt(99)).toBeNull();
   });
 
-  it('uses a measured LCeq that is above the typed one', async () => {
+  test('uses a measured LCeq that is above the typed one', async () => {
     const session = await recordSession([{ levelDb: 88, lceqDb: 103, durationSec: 20 }]);
     const source = createRecordedSource(session, [{ levelDb: 88, durationSec: 20 }]);
     const tasks = [createTypedTask(95, 120), { ...createTypedTask(88, 120), source }];
     expect(assessProtector(snrCheck, getTaskNoise('eu', tasks))?.protectedLevelDb).toBe(79);
   });
 
-  it('rejects an LCeq that the typed LAeq rules out', () => {
+  test('rejects an LCeq that the typed LAeq rules out', () => {
     const schema = createProtectorFormSchema('snr', getTaskNoise('eu', [createTypedTask(95, 120)]));
     expect(parseForm(schema, { protectorName: '', ratingDb: '28', typedLceqDb: '85' })).toEqual({
       isValid: false,

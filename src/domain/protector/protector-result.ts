@@ -3,8 +3,8 @@ import { roundDb } from '@/domain/acoustics/decibels';
 import {
   calculateAttenuationDb,
   getRatingScale,
-  RATING_RANGES_DB,
   type RatedProtector,
+  RATING_RANGES_DB,
 } from './attenuation';
 import type { ProtectorCheck } from './protector-check';
 import type { ProtectorNoise } from './protector-noise';

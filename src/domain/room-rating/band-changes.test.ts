@@ -1,9 +1,9 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { calculateBandChanges } from './band-changes';
 
 describe('calculateBandChanges', () => {
-  it.each([
+  test.each([
     [64.1, 61.1, -3, 'lower'],
     [64.1, 61.2, -2.9, 'noClearDifference'],
     [61.1, 64, 2.9, 'noClearDifference'],

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { calculateCurveLevelsDb } from './rating-curves';
 import { calculateRoomRating, compareWithTarget } from './room-rating';
@@ -23,11 +23,11 @@ const PUBLISHED_NC_CURVES: [number, number[]][] = [
 const EXAMPLE_LEVELS_DB = [61, 56, 54, 50, 44, 43, 39, 34];
 
 describe('calculateCurveLevelsDb', () => {
-  it.each(PUBLISHED_NC_CURVES)('returns the published NC %i curve', (value, levelsDb) => {
+  test.each(PUBLISHED_NC_CURVES)('returns the published NC %i curve', (value, levelsDb) => {
     expect(calculateCurveLevelsDb({ scale: 'NC', value })).toEqual(levelsDb);
   });
 
-  it('returns a + b × N for NR 40', () => {
+  test('returns a + b × N for NR 40', () => {
     expect(calculateCurveLevelsDb({ scale: 'NR', value: 40 })).toEqual(
       [67.1, 56.8, 49.2, 43.76, 40, 37.1, 34.9, 33.2].map((levelDb) => expect.closeTo(levelDb, 6)),
     );
@@ -35,7 +35,7 @@ describe('calculateCurveLevelsDb', () => {
 });
 
 describe('calculateRoomRating', () => {
-  it('rates the published example NC 46, governed by 500 Hz', () => {
+  test('rates the published example NC 46, governed by 500 Hz', () => {
     expect(calculateRoomRating('NC', EXAMPLE_LEVELS_DB)).toEqual({
       scale: 'NC',
       value: 46,
@@ -44,25 +44,25 @@ describe('calculateRoomRating', () => {
     });
   });
 
-  it('rounds NR 46.4 up to 47', () => {
+  test('rounds NR 46.4 up to 47', () => {
     expect(calculateRoomRating('NR', EXAMPLE_LEVELS_DB)).toMatchObject({
       value: 47,
       governingBandHz: 500,
     });
   });
 
-  it.each(PUBLISHED_NC_CURVES)(
+  test.each(PUBLISHED_NC_CURVES)(
     'rates levels on the NC %i curve as that curve',
     (value, levelsDb) => {
       expect(calculateRoomRating('NC', levelsDb)).toMatchObject({ value, range: 'within' });
     },
   );
 
-  it('does not round up a level that lies exactly on an NR curve', () => {
+  test('does not round up a level that lies exactly on an NR curve', () => {
     expect(calculateRoomRating('NR', [67.1, 56.8, 49.2, 0, 40, 37.1, 34.9, 33.2]).value).toBe(40);
   });
 
-  it.each([
+  test.each([
     ['NC', [46, 35, 27, 21.9, 17, 13, 11, 10], 15, 'below'],
     ['NC', [84, 79, 75, 72.1, 71, 70, 68, 68], 70, 'above'],
     ['NR', [0, 0, 0, 4.7, -9, -9, -9, -9], 0, 'below'],
@@ -76,13 +76,13 @@ describe('calculateRoomRating', () => {
     });
   });
 
-  it('rejects an incomplete spectrum', () => {
+  test('rejects an incomplete spectrum', () => {
     expect(() => calculateRoomRating('NC', [61, 56])).toThrow('must hold 8 levels, received 2');
   });
 });
 
 describe('compareWithTarget', () => {
-  it('names the band with the largest excess', () => {
+  test('names the band with the largest excess', () => {
     expect(compareWithTarget({ scale: 'NC', value: 35 }, [61, 56, 45, 42, 30, 30, 30, 30])).toEqual(
       {
         status: 'exceeds',
@@ -92,7 +92,7 @@ describe('compareWithTarget', () => {
     );
   });
 
-  it('reports an excess under 0.1 dB as 0.1 dB', () => {
+  test('reports an excess under 0.1 dB as 0.1 dB', () => {
     expect(
       compareWithTarget({ scale: 'NR', value: 40 }, [0, 0, 0, 43.8, 0, 0, 0, 0]),
     ).toMatchObject({
@@ -100,7 +100,7 @@ describe('compareWithTarget', () => {
     });
   });
 
-  it('meets the target exactly when the rating is at most the target', () => {
+  test('meets the target exactly when the rating is at most the target', () => {
     const offsetsDb = fc.array(
       fc.integer({ min: -300, max: 20 }).map((count) => count / 100),
       {

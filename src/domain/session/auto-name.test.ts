@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { nameFieldSchema } from '@/domain/input/field-schemas';
 
@@ -14,7 +14,7 @@ const OPTIONS = {
 };
 
 describe('createAutoName', () => {
-  it.each([
+  test.each([
     [{ site: ' Plant B ', room: 'Roof', machine: 'Fan' }, 'Plant B'],
     [{ site: '  ', room: 'Roof', machine: 'Fan' }, 'Roof'],
     [{ site: '', room: '', machine: 'Fan' }, 'Fan'],
@@ -24,24 +24,24 @@ describe('createAutoName', () => {
     expect(createAutoName(fields, OPTIONS)).toBe(`HVAC – ${expectedSubject} – 2027-01-08 01:15`);
   });
 
-  it('uses the date and time at the site', () => {
+  test('uses the date and time at the site', () => {
     const name = createAutoName(BLANK_FIELDS, { ...OPTIONS, utcOffsetMin: -180 });
     expect(name).toBe('HVAC – Inspection – 2027-01-07 22:15');
   });
 
-  it('keeps a subject that fills exactly 80 characters', () => {
+  test('keeps a subject that fills exactly 80 characters', () => {
     const site = 'x'.repeat(54);
     expect(createAutoName({ ...BLANK_FIELDS, site }, OPTIONS)).toBe(
       `HVAC – ${site} – 2027-01-08 01:15`,
     );
   });
 
-  it('shortens a long subject between emoji', () => {
+  test('shortens a long subject between emoji', () => {
     const name = createAutoName({ ...BLANK_FIELDS, site: '👷🏽‍♀️'.repeat(55) }, OPTIONS);
     expect(name).toBe(`HVAC – ${'👷🏽‍♀️'.repeat(53)}… – 2027-01-08 01:15`);
   });
 
-  it('gives a valid name with its timestamp for any site', () => {
+  test('gives a valid name with its timestamp for any site', () => {
     fc.assert(
       fc.property(fc.string({ unit: 'grapheme', maxLength: 200, size: 'max' }), (site) => {
         const name = createAutoName({ ...BLANK_FIELDS, site }, OPTIONS);
@@ -53,11 +53,11 @@ describe('createAutoName', () => {
 });
 
 describe('isAutoName', () => {
-  it('accepts a name created in another language', () => {
+  test('accepts a name created in another language', () => {
     expect(isAutoName(createAutoName(BLANK_FIELDS, { ...OPTIONS, modeLabel: '건설' }))).toBe(true);
   });
 
-  it.each(['Press line 2', 'HVAC – Plant B – 2027-01-08 01:15 after repair'])(
+  test.each(['Press line 2', 'HVAC – Plant B – 2027-01-08 01:15 after repair'])(
     'rejects %s',
     (name) => expect(isAutoName(name)).toBe(false),
   );

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { createEventDetector, type EventRules } from './event-detector';
-import { type EventType } from './session-event';
 import { type Sample } from './sample';
+import { type EventType } from './session-event';
 
 /** `seconds` holds one LAeq per second, or the sample properties that differ from 70 dB. */
 function detectEvents(

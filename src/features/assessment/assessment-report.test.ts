@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { createFormatter } from '@/application/localization/formatter';
 import type { Task } from '@/domain/assessment/assessment';
@@ -29,19 +29,19 @@ function renderMarkup(tasks: Task[], protectorCheck: ProtectorCheck | null = nul
   ).html;
 }
 
-it('prints a task name as text', () => {
+test('prints a task name as text', () => {
   const markup = renderMarkup([{ ...createTypedTask(100, 240), name: '<i>Saw</i>' }]);
   expect(markup).toContain('Fix first: &lt;i&gt;Saw&lt;/i&gt;');
   expect(markup).not.toContain('<i>');
 });
 
-it('prints no verdict without tasks', () => {
+test('prints no verdict without tasks', () => {
   const markup = renderMarkup([]);
   expect(markup).toContain('No tasks yet');
   expect(markup).not.toContain('No action');
 });
 
-it('prints the protector check and keeps the verdict', () => {
+test('prints the protector check and keeps the verdict', () => {
   const markup = renderMarkup([createTypedTask(98, 480)], {
     protectorName: 'Yellow earmuffs',
     method: 'oshaField',

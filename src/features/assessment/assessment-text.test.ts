@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { createFormatter } from '@/application/localization/formatter';
 import type { Task } from '@/domain/assessment/assessment';
@@ -24,7 +24,7 @@ function describeDay(standardId: StandardId, task: Task) {
   };
 }
 
-it('rounds the longest duration down', () => {
+test('rounds the longest duration down', () => {
   // NIOSH Table 1-1 permits 47 min 37 s at 95 dB.
   expect(describeDay('niosh', createTypedTask(95, 60)).sentences).toEqual([
     'The day stays within the limit with up to 47 min of this task.',
@@ -32,24 +32,24 @@ it('rounds the longest duration down', () => {
   ]);
 });
 
-it('qualifies the figures and the longest duration after an overload', () => {
+test('qualifies the figures and the longest duration after an overload', () => {
   const { labels, sentences } = describeDay('osha', OVERLOADED_TASK);
   expect(labels).toEqual(['TWA, 8 h, at least', 'Daily dose, at least']);
   expect(sentences?.at(-1)).toMatch(/allowed time may be shorter/);
 });
 
-it('gives no upper bound for the TWA after an overload', () => {
+test('gives no upper bound for the TWA after an overload', () => {
   const { labels, values } = describeDay('osha', { ...OVERLOADED_TASK, durationSec: 900 });
   expect([labels[0], values[0]]).toEqual(['TWA, 8 h, at least', '75.0']);
 });
 
-it('says when "No action" rests on part of a day', () => {
+test('says when "No action" rests on part of a day', () => {
   expect(describeDay('osha', createTypedTask(95, 10)).reasons).toEqual([
     'The tasks cover only 10 min of the day.',
   ]);
 });
 
-it('shows LEX,8h and exposure points under the EU directive', () => {
+test('shows LEX,8h and exposure points under the EU directive', () => {
   expect(describeDay('eu', createTypedTask(85, 480)).labels).toEqual([
     'LEX,8h',
     'Daily dose',

@@ -6,7 +6,7 @@ import { type DurationLimit, findPriorityTask } from '@/domain/assessment/priori
 import type { TaskExposure } from '@/domain/assessment/task-exposure';
 import { CRITERION_DURATION_SEC } from '@/domain/exposure/dose';
 import { MIN_TWA_DURATION_SEC } from '@/domain/exposure/shift-exposure';
-import { formatTwa, qualifyLabel, type Figure } from '@/features/common/text/figures';
+import { type Figure, formatTwa, qualifyLabel } from '@/features/common/text/figures';
 import { describeVerdictWithCaveats, type VerdictText } from '@/features/common/text/verdict-text';
 
 export function describeDailyVerdict(

@@ -32,13 +32,13 @@ describe.each([
   { name: 'a notice', showBanner: addNotice, pattern: /^Nothing was measured/ },
   { name: 'a save error', showBanner: failWrite, pattern: /storage is full/i },
 ])('the banner of $name', ({ showBanner, pattern }) => {
-  it('is announced by the focused screen only', async () => {
+  test('is announced by the focused screen only', async () => {
     await showBanner(await renderBothTabs('/meter'));
 
     expect(countAnnouncements(pattern)).toBe(1);
   });
 
-  it('is not announced until a screen that contains it is focused', async () => {
+  test('is not announced until a screen that contains it is focused', async () => {
     await showBanner(await renderBothTabs('/settings'));
     expect(countAnnouncements(pattern)).toBe(0);
 

@@ -10,7 +10,7 @@ async function requestDeletion(): Promise<void> {
   await press('Delete');
 }
 
-it('deletes after confirmation and returns to Home', async () => {
+test('deletes after confirmation and returns to Home', async () => {
   const app = await renderSession();
 
   await requestDeletion();
@@ -20,7 +20,7 @@ it('deletes after confirmation and returns to Home', async () => {
   expect(await app.application.library.findSession(SESSION_ID)).toBeNull();
 });
 
-it('keeps the result on screen while the screen closes', async () => {
+test('keeps the result on screen while the screen closes', async () => {
   await renderSession();
   const backSpy = jest.spyOn(router, 'back').mockImplementation(() => undefined);
 
@@ -32,7 +32,7 @@ it('keeps the result on screen while the screen closes', async () => {
   expect(screen.getByRole('heading', { name: 'No action' })).toBeOnTheScreen();
 });
 
-it('deletes nothing on Cancel', async () => {
+test('deletes nothing on Cancel', async () => {
   const app = await renderSession();
 
   await requestDeletion();
@@ -42,7 +42,7 @@ it('deletes nothing on Cancel', async () => {
   expect(await app.application.library.findSession(SESSION_ID)).not.toBeNull();
 });
 
-it('retries a failed delete without asking for confirmation again', async () => {
+test('retries a failed delete without asking for confirmation again', async () => {
   const app = await renderSession();
   app.services.sqlDriver.setWritesFailing(true);
   await requestDeletion();
@@ -55,7 +55,7 @@ it('retries a failed delete without asking for confirmation again', async () => 
   expect(await app.application.library.findSession(SESSION_ID)).toBeNull();
 });
 
-it('names the assessment that uses the session before deleting it', async () => {
+test('names the assessment that uses the session before deleting it', async () => {
   const { assessments, library } = (await renderSession()).application;
   await runAction(async () => {
     await assessments.createAssessment({ name: 'Driver', standardId: 'osha' });

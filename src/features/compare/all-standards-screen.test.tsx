@@ -4,7 +4,7 @@ import { addScriptedSession, expandSegments } from '@dev/sample-data/add-scripte
 import { press } from '@test/support/interactions';
 import { renderApp } from '@test/support/render-app';
 
-it('shows an inspection under every standard from Detail', async () => {
+test('shows an inspection under every standard from Detail', async () => {
   const app = await renderApp({
     url: '/session/press',
     seed: (application) =>

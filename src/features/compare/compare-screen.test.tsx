@@ -8,7 +8,7 @@ function createLevels(levelDb: number) {
   return expandSegments([{ levelDb, durationSec: 20 }]);
 }
 
-it('compares two inspections selected on Home and shares the PDF', async () => {
+test('compares two inspections selected on Home and shares the PDF', async () => {
   const app = await renderApp({
     async seed(application) {
       await addScriptedSession(application, {

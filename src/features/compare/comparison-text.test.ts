@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createFormatter } from '@/application/localization/formatter';
 import { A4_PAPER } from '@/features/report/paper';
@@ -37,7 +37,7 @@ async function compareScripts(scripts: SessionScript[], ids?: string) {
 }
 
 describe('a pair', () => {
-  it('reads from the older session to the newer, whatever the order of the ids', async () => {
+  test('reads from the older session to the newer, whatever the order of the ids', async () => {
     const { leqChange, caveats } = await compareScripts([
       { levels: createLevels(95) },
       { levels: createLevels(88.8) },
@@ -46,7 +46,7 @@ describe('a pair', () => {
     expect(caveats).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['osha', ['2 h', '4 h 35 min']],
     ['niosh', ['15 min', '1 h']],
   ] as const)('converts 100 and 94 dB with the exchange rate of %s', async (standardId, times) => {
@@ -57,7 +57,7 @@ describe('a pair', () => {
     expect(leqChange?.figures.slice(2).map(({ value }) => value)).toEqual(times);
   });
 
-  it('leaves out the allowed times when both are over 24 h', async () => {
+  test('leaves out the allowed times when both are over 24 h', async () => {
     const { leqChange } = await compareScripts([
       { levels: createLevels(35) },
       { levels: createLevels(44) },
@@ -65,13 +65,13 @@ describe('a pair', () => {
     expect(leqChange?.figures.map(({ label }) => label)).toEqual(['A · Leq', 'B · Leq']);
   });
 
-  it('calls a change under 3 dB no clear difference', async () => {
+  test('calls a change under 3 dB no clear difference', async () => {
     const { leqChange } = await compareScripts([{}, { levels: createLevels(72.9) }]);
     expect(leqChange).toMatchObject({ title: '2.9 dB louder', tone: 'neutral' });
     expect(leqChange?.messages[0]).toMatch(/no clear difference/);
   });
 
-  it('gives the change per octave band', async () => {
+  test('gives the change per octave band', async () => {
     const createScript = (bandLevelsDb: number[]) => ({
       hasOctaveBands: true,
       levels: createLevels(50, { bandLevelsDb }),
@@ -87,13 +87,13 @@ describe('a pair', () => {
     ]);
   });
 
-  it('has no band changes when only one session has bands', async () => {
+  test('has no band changes when only one session has bands', async () => {
     expect((await compareScripts([{ hasOctaveBands: true }, {}])).bandChanges).toBeNull();
   });
 });
 
 describe('soundness', () => {
-  it.each<[string, SessionScript, boolean]>([
+  test.each<[string, SessionScript, boolean]>([
     ['calibrations differ', { calibrationOffsetDb: 2 }, false],
     ['calibrations differ', { deviceReferenceDb: 96 }, false],
     ['Different phones', { deviceModel: 'Another phone' }, false],
@@ -112,12 +112,12 @@ describe('soundness', () => {
     expect(leqChange?.figures.some(({ label }) => label.includes('Allowed'))).toBe(hasAllowedTime);
   });
 
-  it('draws no threshold lines across different standards', async () => {
+  test('draws no threshold lines across different standards', async () => {
     expect((await compareScripts([{}, {}])).chart.thresholds).toHaveLength(2);
     expect((await compareScripts([{}, { standardId: 'eu' }])).chart.thresholds).toEqual([]);
   });
 
-  it('marks the levels of an overloaded session', async () => {
+  test('marks the levels of an overloaded session', async () => {
     const { metrics } = await compareScripts([
       {},
       { levels: createLevels(110, { isOverloaded: true }) },
@@ -127,22 +127,22 @@ describe('soundness', () => {
 });
 
 describe('the ids', () => {
-  it('leaves out a missing session and says so', async () => {
+  test('leaves out a missing session and says so', async () => {
     const { sessions, missingNote } = await compareScripts([{}, {}], '0,deleted,1');
     expect(sessions).toHaveLength(2);
     expect(missingNote).toMatch(/^1 selected inspection was not found/);
   });
 
-  it.each(['', '0', '0,0', '0,deleted'])('gives no comparison for "%s"', async (ids) => {
+  test.each(['', '0', '0,0', '0,deleted'])('gives no comparison for "%s"', async (ids) => {
     expect(await loadScripts([{}, {}], ids)).toBeNull();
   });
 
-  it('states no before and after for three sessions', async () => {
+  test('states no before and after for three sessions', async () => {
     expect((await compareScripts([{}, {}, {}], '0,1,2')).leqChange).toBeNull();
   });
 });
 
-it('escapes session names in the PDF', async () => {
+test('escapes session names in the PDF', async () => {
   const { html } = await compareScripts([{ name: '<img src=x>' }, {}]);
   expect(html).toContain('&lt;img src=x&gt;');
   expect(html).not.toContain('<img');

@@ -12,9 +12,9 @@ import type { Session } from '@/domain/session/session';
 import { getStatusTone } from '@/features/common/results/status-tone';
 import {
   describeFigure,
+  type Figure,
   getFigure,
   getPelDoseLabel,
-  type Figure,
 } from '@/features/common/text/figures';
 import { describeVerdict } from '@/features/common/text/verdict-text';
 import { useFormatter } from '@/features/common/use-formatter';

@@ -11,7 +11,7 @@ import { requireValue } from '@test/support/require-value';
 const LOUD_LEVELS = expandSegments([{ levelDb: 95, durationSec: 30, lcPeakDb: 110 }]);
 
 describe('result', () => {
-  it('gives the verdict with its reason, figures and next steps', async () => {
+  test('gives the verdict with its reason, figures and next steps', async () => {
     await renderSession({ levels: LOUD_LEVELS });
 
     expect(screen.getByRole('heading', { name: 'Limit exceeded' })).toBeOnTheScreen();
@@ -22,7 +22,7 @@ describe('result', () => {
     expect(screen.getByText(/^Apply feasible engineering/)).toBeOnTheScreen();
   });
 
-  it('is inconclusive, with levels as lower bounds, after an overload', async () => {
+  test('is inconclusive, with levels as lower bounds, after an overload', async () => {
     await renderSession({
       levels: expandSegments([{ levelDb: 70, durationSec: 30, isOverloaded: true }]),
     });
@@ -31,14 +31,14 @@ describe('result', () => {
     expect(screen.getByLabelText('Leq, at least 70.0')).toBeOnTheScreen();
   });
 
-  it('has no TWA under 10 s', async () => {
+  test('has no TWA under 10 s', async () => {
     await renderSession({ levels: LOUD_LEVELS.slice(0, 9) });
 
     expect(screen.getByLabelText('TWA, 8 h —')).toBeOnTheScreen();
     expect(screen.getByText(/^Too short for TWA\./)).toBeOnTheScreen();
   });
 
-  it('rates a room separately from the hearing verdict', async () => {
+  test('rates a room separately from the hearing verdict', async () => {
     const bandLevelsDb = [50, 56, 40, 35, 30, 28, 25, 22];
     await renderSession({
       hasOctaveBands: true,
@@ -51,7 +51,7 @@ describe('result', () => {
     expect(screen.getByLabelText('NC 40 Governed by 125 Hz')).toBeOnTheScreen();
   });
 
-  it('says that a session was recovered', async () => {
+  test('says that a session was recovered', async () => {
     const firstRun = await renderApp();
     await firstRun.startSession();
     await firstRun.feed(80, 12);
@@ -62,7 +62,7 @@ describe('result', () => {
     expect(screen.getByText(/^Recovered after the app closed/)).toBeOnTheScreen();
   });
 
-  it('shows an unsaved session under the save error until a retry succeeds', async () => {
+  test('shows an unsaved session under the save error until a retry succeeds', async () => {
     const app = await renderApp();
     await app.startSession();
     app.services.sqlDriver.setWritesFailing(true);
@@ -78,7 +78,7 @@ describe('result', () => {
     expect(screen.getByRole('heading', { name: 'Limit exceeded' })).toBeOnTheScreen();
   });
 
-  it('says that an unknown session was not found', async () => {
+  test('says that an unknown session was not found', async () => {
     await renderApp({ url: '/session/unknown' });
 
     expect(screen.getByText('Inspection not found')).toBeOnTheScreen();
@@ -86,7 +86,7 @@ describe('result', () => {
 });
 
 describe('event preview', () => {
-  it('highlights a tapped event on the timeline until it is tapped again', async () => {
+  test('highlights a tapped event on the timeline until it is tapped again', async () => {
     await renderSession({ levels: LOUD_LEVELS });
     const getHighlight = () => screen.UNSAFE_getByType(LevelChart).props.highlight;
 
@@ -97,7 +97,7 @@ describe('event preview', () => {
     expect(getHighlight()).toBeNull();
   });
 
-  it('scrolls back to a timeline that is out of view', async () => {
+  test('scrolls back to a timeline that is out of view', async () => {
     await renderSession({ levels: LOUD_LEVELS });
     const timeline = requireValue(screen.UNSAFE_getByType(LevelChart).parent);
     fireEvent(timeline, 'layout', { nativeEvent: { layout: { y: 300 } } });
@@ -112,7 +112,7 @@ describe('event preview', () => {
 });
 
 describe('actions', () => {
-  it.each([
+  test.each([
     [/^All events/, 'events'],
     [/^Other standards/, 'standards'],
     [/^Hearing protector/, 'protector'],
@@ -127,7 +127,7 @@ describe('actions', () => {
     expect(app.getPathname()).toBe(`/session/${SESSION_ID}/${subpath}`);
   });
 
-  it('duplicates the setup into a new inspection', async () => {
+  test('duplicates the setup into a new inspection', async () => {
     await renderSession({ machine: 'Hydraulic press' });
 
     await press('More actions');
@@ -136,7 +136,7 @@ describe('actions', () => {
     expect(screen.getByLabelText('Machine')).toHaveDisplayValue('Hydraulic press');
   });
 
-  it.each([
+  test.each([
     [/^Events, /, 3],
     [/^Time history, /, 30],
   ])('exports %s with a header and %d rows', async (label, rowCount) => {

@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/design-system/app-text';
 import { Gutter } from '@/design-system/gutter';
 import { MenuRow } from '@/design-system/menu-row';
 import { Section } from '@/design-system/section';
+import { spacing } from '@/design-system/tokens';
 import type { SessionEvent } from '@/domain/session/session-event';
+import type { SessionDetail } from '@/features/common/queries/load-session-detail';
 import { useFormatter } from '@/features/common/use-formatter';
 
 import { EditNoteDialog } from './edit-note-dialog';
 import { EventRow } from './event-row';
 import { describeEventCounts } from './event-text';
-import type { SessionDetail } from '@/features/common/queries/load-session-detail';
-import { StyleSheet } from 'react-native';
-import { spacing } from '@/design-system/tokens';
 
 type EventPreviewProps = {
   detail: SessionDetail;

@@ -3,9 +3,9 @@ import { expect, test } from 'vitest';
 import { createFormatter } from '@/application/localization/formatter';
 import { expandSegments } from '@dev/sample-data/add-scripted-session';
 import { loadScriptedDetail } from '@test/support/load-scripted-detail';
+import { requireValue } from '@test/support/require-value';
 
 import { describeEvent, describeEventCounts, listEventFilters } from './event-text';
-import { requireValue } from '@test/support/require-value';
 
 const formatter = createFormatter('en');
 

@@ -16,7 +16,7 @@ function renderEvents(breachCount: number) {
   return renderSession({ levels, marks: [{ startT: 3, note: 'Door opened' }] }, '/events');
 }
 
-it('loads one page of many events at a time and renders only a part of it', async () => {
+test('loads one page of many events at a time and renders only a part of it', async () => {
   await renderEvents(200);
   const getList = () => screen.getByTestId('event-list');
   expect(getList().props.data).toHaveLength(PAGE_SIZE);
@@ -27,7 +27,7 @@ it('loads one page of many events at a time and renders only a part of it', asyn
   expect(screen.getAllByText('Above the limit').length).toBeLessThan(PAGE_SIZE);
 });
 
-it('filters by type', async () => {
+test('filters by type', async () => {
   await renderEvents(2);
 
   await press('Breaches 2');
@@ -36,7 +36,7 @@ it('filters by type', async () => {
   expect(screen.queryByText('Door opened')).toBeNull();
 });
 
-it('highlights a tapped event on the timeline', async () => {
+test('highlights a tapped event on the timeline', async () => {
   await renderEvents(2);
 
   await press(/^Above the limit, 09:30:06/);
@@ -44,7 +44,7 @@ it('highlights a tapped event on the timeline', async () => {
   expect(screen.UNSAFE_getByType(LevelChart).props.highlight).toEqual({ startT: 6, endT: 8 });
 });
 
-it.each([
+test.each([
   [' Door closed ', 'Door closed'],
   ['', 'Mark 1'],
 ])('saves %j as the note of a mark', async (text, expectedTitle) => {
@@ -58,7 +58,7 @@ it.each([
   expect(screen.queryByText('Door opened')).toBeNull();
 });
 
-it('asks before it discards a typed note', async () => {
+test('asks before it discards a typed note', async () => {
   await renderEvents(1);
   await press('Edit note, Door opened');
   await fill(/^Note/, 'Guard removed');

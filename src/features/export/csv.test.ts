@@ -1,3 +1,6 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
 import {
   addScriptedSession,
   expandSegments,
@@ -6,8 +9,6 @@ import {
 import { createTextScript } from '@test/support/create-text-script';
 import { openTestApplication } from '@test/support/open-test-application';
 import { parseCsv } from '@test/support/parse-csv';
-import fc from 'fast-check';
-import { expect, test } from 'vitest';
 
 import { createCsv, formatIsoTime } from './csv';
 import { loadRegisterCsv } from './register-csv';

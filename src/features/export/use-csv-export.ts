@@ -1,3 +1,4 @@
+import { createDatedName } from '@/application/export/file-name';
 import type { SessionFilter } from '@/application/ports/storage';
 import type { Session } from '@/domain/session/session';
 import { useApplication } from '@/features/common/application-context';
@@ -5,7 +6,6 @@ import { useApplication } from '@/features/common/application-context';
 import { loadRegisterCsv } from './register-csv';
 import { loadEventsCsv, loadSamplesCsv } from './session-csv';
 import { useExport } from './use-export';
-import { createDatedName } from '@/application/export/file-name';
 
 /** The three CSV exports, each with the progress and failure dialogs of `useExport`. */
 export function useCsvExport() {

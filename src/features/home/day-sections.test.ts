@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { createFormatter } from '@/application/localization/formatter';
 import { addScriptedSession } from '@dev/sample-data/add-scripted-session';
@@ -6,7 +6,7 @@ import { openTestApplication } from '@test/support/open-test-application';
 
 import { groupSessionsByDay } from './day-sections';
 
-it('groups by the day at the site, also when time zones interleave the days', async () => {
+test('groups by the day at the site, also when time zones interleave the days', async () => {
   const { application, clock } = await openTestApplication();
   clock.setEpochMs(Date.parse('2027-01-10T12:00:00Z'));
   const scripts = [

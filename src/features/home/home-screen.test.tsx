@@ -41,19 +41,19 @@ const listVisibleNames = () =>
   screen.queryAllByText(/^(Grinder|Office)$/).map((element) => element.props.children);
 
 describe('list', () => {
-  it('opens a row', async () => {
+  test('opens a row', async () => {
     const app = await renderHome();
     await press(/^Office/);
     expect(app.getPathname()).toBe('/session/office');
   });
 
-  it('searches without regard to accents', async () => {
+  test('searches without regard to accents', async () => {
     await renderHome();
     await fill('Search name, site or client', 'sao paulo');
     expect(listVisibleNames()).toEqual(['Grinder']);
   });
 
-  it('filters by status until the filter is removed', async () => {
+  test('filters by status until the filter is removed', async () => {
     await renderHome();
     await press('Filter by status');
     await press('OK');
@@ -63,14 +63,14 @@ describe('list', () => {
     expect(listVisibleNames()).toEqual(['Grinder', 'Office']);
   });
 
-  it('offers all inspections when none matches', async () => {
+  test('offers all inspections when none matches', async () => {
     await renderHome();
     await fill('Search name, site or client', '%');
     await press('Show all inspections');
     expect(listVisibleNames()).toEqual(['Grinder', 'Office']);
   });
 
-  it('loads the next page at the end of the list', async () => {
+  test('loads the next page at the end of the list', async () => {
     await renderApp({ seed: createSeed(PAGE_SIZE + 1) });
     const getList = () => screen.UNSAFE_getByType(SectionList);
     expect(getList().props.sections[0].data).toHaveLength(PAGE_SIZE);
@@ -79,7 +79,7 @@ describe('list', () => {
     expect(getList().props.sections[0].data).toHaveLength(PAGE_SIZE + 1);
   });
 
-  it('shows a failed read as an error, not as an empty list, and retries it', async () => {
+  test('shows a failed read as an error, not as an empty list, and retries it', async () => {
     const { application } = await renderHome();
     const listSpy = jest
       .spyOn(application.storage.sessions, 'listSessions')
@@ -92,7 +92,7 @@ describe('list', () => {
     expect(listVisibleNames()).toEqual(['Grinder', 'Office']);
   });
 
-  it('exports only the rows that match the search', async () => {
+  test('exports only the rows that match the search', async () => {
     const { application } = await renderHome();
     const exportSpy = jest.spyOn(application.exporter, 'exportCsv').mockResolvedValue('completed');
     await fill('Search name, site or client', 'grinder');
@@ -105,21 +105,21 @@ describe('list', () => {
 });
 
 describe('deletion', () => {
-  it('keeps a swiped row when the confirmation is cancelled', async () => {
+  test('keeps a swiped row when the confirmation is cancelled', async () => {
     await renderApp({ seed: createSeed(1) });
     await runAction(() => void fireEvent(screen.UNSAFE_getByType(Swipeable), 'swipeableWillOpen'));
     await press('Cancel');
     expect(screen.getByText('Machine 0')).toBeOnTheScreen();
   });
 
-  it('does not open a row that is being swiped', async () => {
+  test('does not open a row that is being swiped', async () => {
     const app = await renderApp({ seed: createSeed(1) });
     fireEvent(screen.UNSAFE_getByType(Swipeable), 'swipeableOpenStartDrag');
     await press(/^Machine 0/);
     expect(app.getPathname()).toBe('/');
   });
 
-  it('deletes through the accessibility action', async () => {
+  test('deletes through the accessibility action', async () => {
     await renderHome();
     const event = { nativeEvent: { actionName: 'delete' } };
     await runAction(
@@ -131,7 +131,7 @@ describe('deletion', () => {
 });
 
 describe('comparison', () => {
-  it('opens with two selected inspections, not with one', async () => {
+  test('opens with two selected inspections, not with one', async () => {
     const app = await renderHome();
     await press('Compare');
     await press(/^Office/);
@@ -142,7 +142,7 @@ describe('comparison', () => {
     expect(app.getPathname()).toBe('/compare');
   });
 
-  it('disables the other rows at four', async () => {
+  test('disables the other rows at four', async () => {
     await renderApp({ seed: createSeed(5) });
     await press('Compare');
     for (const index of [0, 1, 2, 3]) await press(new RegExp(`^Machine ${index}`));
@@ -151,7 +151,7 @@ describe('comparison', () => {
 });
 
 describe('recording', () => {
-  it('repeats the latest inspection in two taps', async () => {
+  test('repeats the latest inspection in two taps', async () => {
     const { application } = await renderHome();
     await press(/^Repeat last/);
     await press('Start');
@@ -161,7 +161,7 @@ describe('recording', () => {
     });
   });
 
-  it('offers the Meter and no second recording', async () => {
+  test('offers the Meter and no second recording', async () => {
     const app = await renderHome();
     await app.startSession({ name: 'Lathe' });
     expect(screen.queryByLabelText(/^(New inspection|Repeat last)/)).toBeNull();
@@ -170,7 +170,7 @@ describe('recording', () => {
     expect(app.getPathname()).toBe('/meter');
   });
 
-  it('updates the elapsed time only while Home is showing', async () => {
+  test('updates the elapsed time only while Home is showing', async () => {
     const app = await renderHome();
     await app.startSession({ name: 'Lathe' });
     await app.feed(88, 3);
@@ -183,7 +183,7 @@ describe('recording', () => {
     expect(row).toHaveTextContent(/0:05/);
   });
 
-  it('shows a dismissible notice for a recovered recording', async () => {
+  test('shows a dismissible notice for a recovered recording', async () => {
     const app = await renderApp();
     await app.startSession();
     await app.feed(88, 2);

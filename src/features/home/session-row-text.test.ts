@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { createFormatter } from '@/application/localization/formatter';
 import { calculateCurveLevelsDb } from '@/domain/room-rating/rating-curves';
@@ -27,7 +27,7 @@ async function describeScript(script: SessionScript) {
   return describeSessionRow(await addScriptedSession(application, script), createFormatter('en'));
 }
 
-it('reads out the name, status, site time, standard and levels', async () => {
+test('reads out the name, status, site time, standard and levels', async () => {
   const row = await describeScript({
     name: 'Press line 2',
     site: 'Plant B',
@@ -41,16 +41,16 @@ it('reads out the name, status, site time, standard and levels', async () => {
   );
 });
 
-it('says why a short session is inconclusive', async () => {
+test('says why a short session is inconclusive', async () => {
   const row = await describeScript({ levels: expandSegments([{ levelDb: 70, durationSec: 7 }]) });
   expect(row.accessibilityLabel).toMatch(/Inconclusive, .*Too short for TWA, .*TWA —$/);
 });
 
-it('shows the NC rating when there is no target', async () => {
+test('shows the NC rating when there is no target', async () => {
   expect((await describeScript(NC_40_SCRIPT)).room).toEqual({ text: 'NC 40', tone: undefined });
 });
 
-it('shows an exceeded room target without changing the hearing status', async () => {
+test('shows an exceeded room target without changing the hearing status', async () => {
   const row = await describeScript({ ...NC_40_SCRIPT, roomTarget: { scale: 'NC', value: 35 } });
   expect(row.status).toBe('ok');
   expect(row.room).toEqual({
@@ -59,7 +59,7 @@ it('shows an exceeded room target without changing the hearing status', async ()
   });
 });
 
-it('adds the machine to the caption and omits a site that the name holds', async () => {
+test('adds the machine to the caption and omits a site that the name holds', async () => {
   const row = await describeScript({ name: 'HVAC – Plant B', site: 'Plant B', machine: 'Fan 3' });
   expect(row.caption).toMatch(/OSHA · Fan 3$/);
 });

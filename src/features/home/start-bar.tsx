@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/design-system/button';
+import { IconButton } from '@/design-system/icon-button';
 import { StickyActionBar } from '@/design-system/sticky-action-bar';
 import { sizes, spacing } from '@/design-system/tokens';
 import { useIsLargeText, useIsStacked } from '@/design-system/use-is-stacked';
-import { IconButton } from '@/design-system/icon-button';
 import type { Session } from '@/domain/session/session';
 import { useFormatter } from '@/features/common/use-formatter';
 

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { LANGUAGES } from '@/domain/language';
 import { TERMS_ARTICLE_ID, TIP_ARTICLE_IDS } from '@/features/common/help/article-ids';
@@ -27,31 +27,31 @@ function countWords(markdown: string): number {
 describe('bundled articles', () => {
   const englishArticles = readArticles('en');
 
-  it('has at least 12 in English', () => {
+  test('has at least 12 in English', () => {
     expect(englishArticles.length).toBeGreaterThanOrEqual(12);
   });
 
-  it('has distinct ids', () => {
+  test('has distinct ids', () => {
     expect(new Set(listIds(englishArticles)).size).toBe(englishArticles.length);
   });
 
-  it.each(ARTICLE_TAGS)('has at least three under %s', (tag) => {
+  test.each(ARTICLE_TAGS)('has at least three under %s', (tag) => {
     const taggedArticles = englishArticles.filter((article) => article.tag === tag);
     expect(taggedArticles.length).toBeGreaterThanOrEqual(3);
   });
 
-  it.each(englishArticles)('has 200 to 400 words in $id', ({ body }) => {
+  test.each(englishArticles)('has 200 to 400 words in $id', ({ body }) => {
     expect(countWords(body)).toBeGreaterThanOrEqual(200);
     expect(countWords(body)).toBeLessThanOrEqual(400);
   });
 
-  it('has every article that a field tip or a term opens', () => {
+  test('has every article that a field tip or a term opens', () => {
     expect(listIds(englishArticles)).toEqual(
       expect.arrayContaining([TERMS_ARTICLE_ID, ...Object.values(TIP_ARTICLE_IDS)]),
     );
   });
 
-  it.each(LANGUAGES)('has every article in %s', (language) => {
+  test.each(LANGUAGES)('has every article in %s', (language) => {
     expect(readArticles(language)).toMatchObject(
       englishArticles.map(({ id, tag }) => ({ id, tag, lang: language })),
     );
@@ -59,7 +59,7 @@ describe('bundled articles', () => {
 });
 
 describe('applyTranslations', () => {
-  it('falls back to English article by article and keeps the English order', () => {
+  test('falls back to English article by article and keeps the English order', () => {
     const englishArticles = ['first', 'second', 'third'].map((id) => createArticle(id));
     const translations = ['third', 'first'].map((id) => createArticle(id, { lang: 'de' }));
 
@@ -79,11 +79,11 @@ describe('searchArticles', () => {
     createArticle('korean', { title: '소음노출량' }),
   ];
 
-  it('ranks the title above the summary and the summary above the body', () => {
+  test('ranks the title above the summary and the summary above the body', () => {
     expect(listIds(searchArticles(articles, 'ação'))).toEqual(['title', 'summary', 'body']);
   });
 
-  it.each([
+  test.each([
     ['  NIVEL   acao ', ['title', 'body']],
     ['acao 80', ['body']],
     ['노출', ['korean']],

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { fill, press } from '@test/support/interactions';
 import { renderApp } from '@test/support/render-app';
 
-it('filters articles by topic', async () => {
+test('filters articles by topic', async () => {
   await renderApp({ url: '/knowledge' });
   expect(screen.getByText('Fit and wearing time')).toBeOnTheScreen();
 
@@ -13,7 +13,7 @@ it('filters articles by topic', async () => {
   expect(screen.queryByText('Fit and wearing time')).toBeNull();
 });
 
-it('opens an article from the search results', async () => {
+test('opens an article from the search results', async () => {
   const app = await renderApp({ url: '/knowledge' });
 
   await fill('Search articles', ' DIFFÚSER ');
@@ -24,7 +24,7 @@ it('opens an article from the search results', async () => {
   expect(screen.getByRole('heading', { name: 'Common mistakes' })).toBeOnTheScreen();
 });
 
-it('clears the query and the topic from the no-results state', async () => {
+test('clears the query and the topic from the no-results state', async () => {
   await renderApp({ url: '/knowledge' });
   await press('Construction');
   await fill('Search articles', 'diffuser');
@@ -35,7 +35,7 @@ it('clears the query and the topic from the no-results state', async () => {
   expect(screen.getByText('Fit and wearing time')).toBeOnTheScreen();
 });
 
-it('shows a not-found state for an unknown article', async () => {
+test('shows a not-found state for an unknown article', async () => {
   await renderApp({ url: '/article/unknown' });
   expect(screen.getByText('Screen not found')).toBeOnTheScreen();
 });

@@ -5,13 +5,13 @@ import { renderApp } from '@test/support/render-app';
 
 const FIRST_LAUNCH = { settings: { disclaimerAccepted: false } };
 
-it('requires a mode before it continues', async () => {
+test('requires a mode before it continues', async () => {
   await renderApp(FIRST_LAUNCH);
   await press('I understand');
   expect(screen.getByLabelText('Continue')).toBeDisabled();
 });
 
-it('keeps the chosen mode after going back to the disclaimer', async () => {
+test('keeps the chosen mode after going back to the disclaimer', async () => {
   await renderApp(FIRST_LAUNCH);
   await press('I understand');
   await press(/^Facility/);
@@ -22,7 +22,7 @@ it('keeps the chosen mode after going back to the disclaimer', async () => {
   expect(screen.getByLabelText(/^Facility/)).toBeChecked();
 });
 
-it("stores the standard of the device's region as the default", async () => {
+test("stores the standard of the device's region as the default", async () => {
   const app = await renderApp({
     ...FIRST_LAUNCH,
     beforeLaunch: ({ device }) => (device.state.locale.regionCode = 'BR'),

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { addScriptedAssessment } from '@dev/sample-data/sample-assessments';
 import { addScriptedSession, expandSegments } from '@dev/sample-data/add-scripted-session';
+import { addScriptedAssessment } from '@dev/sample-data/sample-assessments';
 import { fill, press, runAction } from '@test/support/interactions';
 import { renderApp } from '@test/support/render-app';
 
@@ -23,7 +23,7 @@ async function enterProtector() {
   return app;
 }
 
-it('shows the levels under a protector as its rating is typed', async () => {
+test('shows the levels under a protector as its rating is typed', async () => {
   await enterProtector();
 
   expect(screen.getByLabelText('Under the protector 89.0 dB(A)')).toBeOnTheScreen();
@@ -32,7 +32,7 @@ it('shows the levels under a protector as its rating is typed', async () => {
   expect(screen.getByText(/meets OSHA's basic requirement of 90/)).toBeOnTheScreen();
 });
 
-it('summarizes a saved check without changing the verdict', async () => {
+test('summarizes a saved check without changing the verdict', async () => {
   await enterProtector();
   await press('Save');
 
@@ -40,7 +40,7 @@ it('summarizes a saved check without changing the verdict', async () => {
   expect(screen.getByRole('heading', { name: 'Limit exceeded' })).toBeOnTheScreen();
 });
 
-it('prints a saved check after a restart', async () => {
+test('prints a saved check after a restart', async () => {
   const app = await enterProtector();
   await press('Save');
 
@@ -50,7 +50,7 @@ it('prints a saved check after a restart', async () => {
   );
 });
 
-it('rejects a rating beyond the scale', async () => {
+test('rejects a rating beyond the scale', async () => {
   await renderSession();
   await press(ROW_LABEL);
   await fill('NRR of the protector', '250');
@@ -58,7 +58,7 @@ it('rejects a rating beyond the scale', async () => {
   expect(screen.getByText('Enter a value between 0 and 33.')).toBeOnTheScreen();
 });
 
-it('removes a saved check', async () => {
+test('removes a saved check', async () => {
   await renderSession();
   await press(ROW_LABEL);
   await fill('NRR of the protector', '33');
@@ -84,7 +84,7 @@ async function enterProtectorForTypedTask() {
   return app;
 }
 
-it('uses the typed LCeq of a typed task on screen and in the PDF', async () => {
+test('uses the typed LCeq of a typed task on screen and in the PDF', async () => {
   await enterProtectorForTypedTask();
   expect(screen.getByLabelText('Under the protector 73.0 dB(A)')).toBeOnTheScreen();
 
@@ -93,7 +93,7 @@ it('uses the typed LCeq of a typed task on screen and in the PDF', async () => {
   expect(screen.getByLabelText('Report pages')).toHaveTextContent(/Adequate.*73\.0.*SNR 28/);
 });
 
-it('asks for the LCeq again after the level of a typed task changes', async () => {
+test('asks for the LCeq again after the level of a typed task changes', async () => {
   const app = await enterProtectorForTypedTask();
   await press('Save');
 

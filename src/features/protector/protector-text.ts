@@ -7,10 +7,10 @@ import type { ProtectorNoise } from '@/domain/protector/protector-noise';
 import type { ProtectorResult, ProtectorStatus } from '@/domain/protector/protector-result';
 import { OVER_PROTECTION_DB } from '@/domain/protector/protector-target';
 import {
+  type Figure,
   formatValueWithUnit,
   NO_VALUE,
   qualifyLabel,
-  type Figure,
 } from '@/features/common/text/figures';
 
 export type AssessedCheck = {

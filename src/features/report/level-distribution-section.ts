@@ -1,3 +1,4 @@
+import { sumDurationsSec } from '@/domain/exposure/dose';
 import { getStandard } from '@/domain/exposure/standard';
 import { classifyLevel, VERDICTS } from '@/domain/exposure/verdict';
 
@@ -5,7 +6,6 @@ import { type Html, html } from './html';
 import type { SessionReport } from './load-session-report';
 import type { ReportContext } from './report-document';
 import { renderSection, renderShareBar, renderTable } from './report-parts';
-import { sumDurationsSec } from '@/domain/exposure/dose';
 
 /** The time spent below the action level, between it and the limit, and above the limit. */
 export function renderLevelDistributionSection(

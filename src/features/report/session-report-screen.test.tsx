@@ -15,7 +15,7 @@ async function renderPreview(regionCode = 'GB') {
   return services.exportState;
 }
 
-it('prints the previewed document in the chosen language', async () => {
+test('prints the previewed document in the chosen language', async () => {
   const exportState = await renderPreview();
   await press('Report language');
   await press(/^Deutsch/);
@@ -26,7 +26,7 @@ it('prints the previewed document in the chosen language', async () => {
   expect(screen.getByLabelText('Report pages').props.children).toBe(html);
 });
 
-it('prints on the paper of the region', async () => {
+test('prints on the paper of the region', async () => {
   const exportState = await renderPreview('US');
 
   await press('Share PDF');
@@ -34,7 +34,7 @@ it('prints on the paper of the region', async () => {
   expect(exportState.printedDocuments[0]?.paper).toMatchObject({ widthPt: 612, heightPt: 792 });
 });
 
-it('asks for free space when storage is full, and shares on a retry', async () => {
+test('asks for free space when storage is full, and shares on a retry', async () => {
   const exportState = await renderPreview();
   exportState.fault = 'storageFull';
   await press('Share PDF');
@@ -46,7 +46,7 @@ it('asks for free space when storage is full, and shares on a retry', async () =
   expect(screen.queryByText(/Export failed/)).toBeNull();
 });
 
-it('shows progress until printing times out', async () => {
+test('shows progress until printing times out', async () => {
   const exportState = await renderPreview();
   exportState.fault = 'printHang';
   await press('Share PDF');
@@ -57,7 +57,7 @@ it('shows progress until printing times out', async () => {
   expect(screen.getByText(/took too long/)).toBeVisible();
 });
 
-it('says so when the inspection no longer exists', async () => {
+test('says so when the inspection no longer exists', async () => {
   await renderApp({ url: '/session/deleted/report' });
   expect(screen.getByText('Inspection not found')).toBeVisible();
 });

@@ -1,3 +1,9 @@
+import { expect, test } from 'vitest';
+
+import { createFormatter } from '@/application/localization/formatter';
+import { type Language } from '@/domain/language';
+import { type Session } from '@/domain/session/session';
+import { type Settings } from '@/domain/settings';
 import {
   addScriptedSession,
   expandSegments,
@@ -5,17 +11,11 @@ import {
 } from '@dev/sample-data/add-scripted-session';
 import { createTextScript, TEXT_FIELDS } from '@test/support/create-text-script';
 import { openTestApplication } from '@test/support/open-test-application';
-import { expect, test } from 'vitest';
-
-import { createFormatter } from '@/application/localization/formatter';
+import { requireValue } from '@test/support/require-value';
 
 import { loadSessionReport, MAX_PRINTED_EVENT_COUNT } from './load-session-report';
 import { A4_PAPER } from './paper';
 import { renderSessionReport } from './session-report';
-import { type Settings } from '@/domain/settings';
-import { type Language } from '@/domain/language';
-import { type Session } from '@/domain/session/session';
-import { requireValue } from '@test/support/require-value';
 
 type RenderOptions = {
   settings?: Partial<Settings>;

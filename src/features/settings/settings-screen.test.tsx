@@ -18,7 +18,7 @@ async function selectOption(rowLabel: RegExp, optionLabel: string | RegExp): Pro
 }
 
 describe('choices', () => {
-  it.each([
+  test.each([
     [/^Business mode/, 'HVAC', { businessMode: 'hvac' }],
     [/^Default standard/, /^NIOSH/, { defaultStandardId: 'niosh' }],
     [/^Sustained noise level/, 'Above the limit', { sustainedAboveDb: 'limit' }],
@@ -34,7 +34,7 @@ describe('choices', () => {
     expect(screen.getByText(optionLabel)).toBeOnTheScreen();
   });
 
-  it('applies a dose threshold to the next inspection, not to the one in progress', async () => {
+  test('applies a dose threshold to the next inspection, not to the one in progress', async () => {
     const app = await renderApp({ url: '/settings' });
     await app.startSession({ standardId: 'niosh' });
 
@@ -49,7 +49,7 @@ describe('choices', () => {
     expect(secondSession?.dosePct).toBe(0);
   });
 
-  it('applies a language at once', async () => {
+  test('applies a language at once', async () => {
     await renderApp({ url: '/settings', settings: { lastBackupAt: '2027-03-08T12:00:00.000Z' } });
 
     await selectOption(/^Language/, 'Deutsch');
@@ -57,7 +57,7 @@ describe('choices', () => {
     expect(screen.getByText(/8\. März 2027/)).toBeOnTheScreen();
   });
 
-  it('keeps recording through a change of language', async () => {
+  test('keeps recording through a change of language', async () => {
     const app = await renderApp({ url: '/settings' });
     await app.startSession();
     await app.feed(84, 2);
@@ -68,7 +68,7 @@ describe('choices', () => {
     expect(await runAction(app.application.recorder.stop)).toMatchObject({ durationSec: 4 });
   });
 
-  it('reports a failed write and keeps the previous value', async () => {
+  test('reports a failed write and keeps the previous value', async () => {
     const app = await renderApp({ url: '/settings' });
     app.services.sqlDriver.setWritesFailing(true);
 
@@ -81,7 +81,7 @@ describe('choices', () => {
 });
 
 describe('names for reports', () => {
-  it.each([
+  test.each([
     [
       /^Inspector/,
       '  Safety officer ',
@@ -98,7 +98,7 @@ describe('names for reports', () => {
     expect(await loadStoredSettings(app)).toMatchObject(expected);
   });
 
-  it('rejects more than 200 characters', async () => {
+  test('rejects more than 200 characters', async () => {
     const app = await renderApp({ url: '/settings' });
 
     await press(/^Inspector/);
@@ -109,7 +109,7 @@ describe('names for reports', () => {
     expect(await loadStoredSettings(app)).toMatchObject({ inspectorName: null });
   });
 
-  it('keeps the typed text after a failed write', async () => {
+  test('keeps the typed text after a failed write', async () => {
     const app = await renderApp({ url: '/settings' });
     app.services.sqlDriver.setWritesFailing(true);
 
@@ -123,7 +123,7 @@ describe('names for reports', () => {
 });
 
 describe('links', () => {
-  it('shows a new calibration at once', async () => {
+  test('shows a new calibration at once', async () => {
     const app = await renderApp({ url: '/settings' });
     expect(screen.getByLabelText('Calibration, Not calibrated')).toBeOnTheScreen();
 
@@ -133,7 +133,7 @@ describe('links', () => {
     expect(screen.getByLabelText(/^Calibration, Offset \+2\.5 dB/)).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     [/^Calibration/, '/calibration'],
     ['Backup, No backup yet', '/backup'],
   ])('leads from %s to %s', async (label, expectedPathname) => {
@@ -142,7 +142,7 @@ describe('links', () => {
     expect(app.getPathname()).toBe(expectedPathname);
   });
 
-  it('shows the version, disclaimer, privacy statement and credits under About', async () => {
+  test('shows the version, disclaimer, privacy statement and credits under About', async () => {
     const app = await renderApp({ url: '/settings' });
 
     await press('About');
@@ -164,7 +164,7 @@ describe('Delete all data', () => {
     });
   }
 
-  it('deletes nothing on Cancel', async () => {
+  test('deletes nothing on Cancel', async () => {
     const app = await renderAppWithSession();
 
     await press('Delete all data');
@@ -174,7 +174,7 @@ describe('Delete all data', () => {
     expect(await listSessions(app)).toHaveLength(1);
   });
 
-  it('returns to first launch, also after a restart', async () => {
+  test('returns to first launch, also after a restart', async () => {
     const app = await renderAppWithSession();
 
     await press('Delete all data');
@@ -187,7 +187,7 @@ describe('Delete all data', () => {
     expect(await loadStoredSettings(restartedApp)).toMatchObject({ businessMode: 'general' });
   });
 
-  it('warns about a recording in progress and deletes it too', async () => {
+  test('warns about a recording in progress and deletes it too', async () => {
     const app = await renderApp({ url: '/settings' });
     await app.startSession();
     await app.feed(88, 3);
@@ -200,7 +200,7 @@ describe('Delete all data', () => {
     expect(await listSessions(app)).toEqual([]);
   });
 
-  it('reports a failed deletion and keeps the data', async () => {
+  test('reports a failed deletion and keeps the data', async () => {
     const app = await renderAppWithSession();
     app.services.sqlDriver.setWritesFailing(true);
 

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { createFormatter } from '@/application/localization/formatter';
 
@@ -6,17 +6,17 @@ import { describeLastBackup, listSustainedDurationOptions } from './settings-tex
 
 const formatter = createFormatter('en');
 
-it('offers a stored duration that is not a preset, in order', () => {
+test('offers a stored duration that is not a preset, in order', () => {
   const labels = listSustainedDurationOptions(45, formatter).map(({ label }) => label);
   expect(labels.slice(2, 5)).toEqual(['30 s', '45 s', '1 min']);
 });
 
-it('offers a preset duration once', () => {
+test('offers a preset duration once', () => {
   const options = listSustainedDurationOptions(60, formatter);
   expect(options.filter(({ value }) => value === 60)).toHaveLength(1);
 });
 
-it('dates the last backup in local time', () => {
+test('dates the last backup in local time', () => {
   expect(describeLastBackup('2027-01-08T01:00:00.000Z', -180, formatter)).toBe(
     'Last backup: 7 January 2027',
   );

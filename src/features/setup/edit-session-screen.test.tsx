@@ -13,7 +13,7 @@ async function openEditScreen(script = {}) {
   return app;
 }
 
-it('recalculates TWA and verdict for new shift hours', async () => {
+test('recalculates TWA and verdict for new shift hours', async () => {
   await openEditScreen();
 
   await fill('Shift length', '16');
@@ -24,7 +24,7 @@ it('recalculates TWA and verdict for new shift hours', async () => {
   expect(screen.getByLabelText('TWA, 8 h 93.0 dB(A)')).toBeOnTheScreen();
 });
 
-it('saves nothing while a field is invalid', async () => {
+test('saves nothing while a field is invalid', async () => {
   const app = await openEditScreen();
 
   await fill('Name', '  ');
@@ -34,7 +34,7 @@ it('saves nothing while a field is invalid', async () => {
   expect((await app.application.library.findSession(SESSION_ID))?.name).toBe('Press line');
 });
 
-it('keeps the input after a failed save', async () => {
+test('keeps the input after a failed save', async () => {
   const app = await openEditScreen();
   app.services.sqlDriver.setWritesFailing(true);
 
@@ -46,7 +46,7 @@ it('keeps the input after a failed save', async () => {
   expect(screen.getByLabelText('Site')).toHaveDisplayValue('Plant C');
 });
 
-it('asks before it discards typed text', async () => {
+test('asks before it discards typed text', async () => {
   const app = await openEditScreen();
 
   await fill('Site', 'Plant C');
@@ -58,7 +58,7 @@ it('asks before it discards typed text', async () => {
   expect(screen.queryByText('Plant C')).toBeNull();
 });
 
-it('keeps the room target when other fields change', async () => {
+test('keeps the room target when other fields change', async () => {
   const roomTarget = { scale: 'NR', value: 40 };
   const app = await openEditScreen({ hasOctaveBands: true, roomTarget });
 

@@ -15,7 +15,7 @@ async function openForm(options: Parameters<typeof renderApp>[0] = {}) {
 const getOpenSession = (app: RenderedApp) => app.application.recorder.store.getState().session;
 
 describe('name', () => {
-  it('follows the fields until it is edited', async () => {
+  test('follows the fields until it is edited', async () => {
     await openForm();
     await fill('Site', 'Plant B');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('HVAC – Plant B – 2027-01-08 09:15');
@@ -25,7 +25,7 @@ describe('name', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Roof fan');
   });
 
-  it('takes the time of the start, not of opening the form', async () => {
+  test('takes the time of the start, not of opening the form', async () => {
     const app = await openForm();
     app.services.clock.advanceBy(5 * 60_000);
     await press('Start');
@@ -34,7 +34,7 @@ describe('name', () => {
 });
 
 describe('start', () => {
-  it('records with the typed fields and the choices', async () => {
+  test('records with the typed fields and the choices', async () => {
     const app = await openForm();
     await fill('Machine', ' Fan 3 ');
     await fill('Shift length', '7,5');
@@ -55,7 +55,7 @@ describe('start', () => {
     });
   });
 
-  it('drops the room target when octave bands are switched off', async () => {
+  test('drops the room target when octave bands are switched off', async () => {
     const app = await openForm();
     await press(/^Room target/);
     await press('NC 35');
@@ -64,7 +64,7 @@ describe('start', () => {
     expect(getOpenSession(app)).toMatchObject({ hasOctaveBands: false, roomTarget: null });
   });
 
-  it('opens the Meter and leaves no form on the stack', async () => {
+  test('opens the Meter and leaves no form on the stack', async () => {
     const app = await openForm();
     await fill('Site', 'Plant B');
     await press('Start');
@@ -74,7 +74,7 @@ describe('start', () => {
     expect(router.canDismiss()).toBe(false);
   });
 
-  it('opens the microphone once for a double tap', async () => {
+  test('opens the microphone once for a double tap', async () => {
     const app = await openForm();
     const startSpy = jest.spyOn(app.services.levelSource, 'start');
     const startButton = screen.getByLabelText('Start');
@@ -82,7 +82,7 @@ describe('start', () => {
     expect(startSpy).toHaveBeenCalledTimes(1);
   });
 
-  it('names an invalid field beside the Start button and does not record', async () => {
+  test('names an invalid field beside the Start button and does not record', async () => {
     const app = await openForm();
     await fill('Shift length', '17');
     await press('Start');
@@ -91,7 +91,7 @@ describe('start', () => {
     expect(getOpenSession(app)).toBeNull();
   });
 
-  it('leads to the Meter while a recording is in progress', async () => {
+  test('leads to the Meter while a recording is in progress', async () => {
     const app = await renderApp();
     await app.startSession();
     await navigate('/new-session');
@@ -101,7 +101,7 @@ describe('start', () => {
 });
 
 describe('microphone failure', () => {
-  it('returns to the filled form once permission is granted in the system settings', async () => {
+  test('returns to the filled form once permission is granted in the system settings', async () => {
     const { device, levelSource } = (await openForm()).services;
     levelSource.setStartFailure('permissionDenied');
     await fill('Site', 'Plant B');
@@ -117,7 +117,7 @@ describe('microphone failure', () => {
     expect(screen.getByLabelText('Site')).toHaveDisplayValue('Plant B');
   });
 
-  it.each([
+  test.each([
     ['busy', 'The microphone is in use'],
     ['unavailable', 'The microphone did not start'],
   ] as const)('explains a %s microphone and starts on retry', async (failure, expectedTitle) => {
@@ -132,13 +132,13 @@ describe('microphone failure', () => {
   });
 });
 
-it('fills the site from a recent one', async () => {
+test('fills the site from a recent one', async () => {
   await openForm({ seed: (application) => addScriptedSession(application, { site: 'Plant B' }) });
   await press('Plant B');
   expect(screen.getByLabelText('Site')).toHaveDisplayValue('Plant B');
 });
 
-it('asks before it discards typed text', async () => {
+test('asks before it discards typed text', async () => {
   const app = await openForm();
   await fill('Notes', 'Guard open');
   await press('Close');
@@ -148,7 +148,7 @@ it('asks before it discards typed text', async () => {
   expect(app.getPathname()).toBe('/');
 });
 
-it('reports a missing session to copy', async () => {
+test('reports a missing session to copy', async () => {
   await renderApp({ url: '/new-session?from=missing' });
   expect(screen.getByText('Inspection not found')).toBeOnTheScreen();
 });

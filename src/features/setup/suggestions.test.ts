@@ -1,15 +1,15 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { listSuggestions } from './suggestions';
 
-it('suggests the five most recent values for a blank field', () => {
+test('suggests the five most recent values for a blank field', () => {
   expect(listSuggestions([...'ABCDEFG'], '')).toEqual([...'ABCDE']);
 });
 
-it('matches typed text regardless of case and accents', () => {
+test('matches typed text regardless of case and accents', () => {
   expect(listSuggestions(['Plant B', 'São Paulo depot'], 'sao p')).toEqual(['São Paulo depot']);
 });
 
-it('omits the value that the field already holds', () => {
+test('omits the value that the field already holds', () => {
   expect(listSuggestions(['Plant B', 'Plant B2'], 'Plant B ')).toEqual(['Plant B2']);
 });

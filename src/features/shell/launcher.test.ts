@@ -1,5 +1,6 @@
 import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+
 import { beforeEach, expect, test } from 'vitest';
 
 import { DATABASE_FILE_NAME } from '@/infrastructure/database/database-files';
@@ -8,9 +9,9 @@ import { createSessionSetup } from '@dev/fakes/session-setup';
 import { getOpenApplication } from '@dev/simulator/get-open-application';
 import { queryFile } from '@test/support/database-file';
 import { createTemporaryDirectory } from '@test/support/open-test-application';
+import { requireValue } from '@test/support/require-value';
 
 import { createLauncher, type Launcher } from './launcher';
-import { requireValue } from '@test/support/require-value';
 
 const FIXTURE_PATH = 'test/fixtures/schema-v1.sqlite';
 const GARBAGE = 'not a database '.repeat(100);

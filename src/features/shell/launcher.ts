@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { openApplication, type Application } from '@/application/application';
+import { type Application, openApplication } from '@/application/application';
 import { createRestore } from '@/application/backup/restore';
 import type { Services } from '@/application/ports/services';
 import type { SessionChanges } from '@/application/ports/storage';

@@ -22,7 +22,7 @@ function createElement(device: Device, languageOverride: Language | null) {
   );
 }
 
-it('applies a language override at once', () => {
+test('applies a language override at once', () => {
   const device = createFakeDevice();
   render(createElement(device, null));
   expect(screen.getByText('en 87.4')).toBeOnTheScreen();
@@ -32,7 +32,7 @@ it('applies a language override at once', () => {
   expect(screen.getByText('de 87,4')).toBeOnTheScreen();
 });
 
-it('follows a system language that changed while the app was in the background', () => {
+test('follows a system language that changed while the app was in the background', () => {
   const device = createFakeDevice();
   render(createElement(device, null));
 

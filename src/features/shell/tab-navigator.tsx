@@ -1,4 +1,4 @@
-import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 
 import { TabBar } from '@/design-system/tab-bar';
 import { useFormatter } from '@/features/common/use-formatter';

@@ -6,7 +6,7 @@ import { setFontScale } from '@test/support/set-font-scale';
 
 beforeEach(() => setFontScale(1));
 
-it('opens on the standard that the route names', async () => {
+test('opens on the standard that the route names', async () => {
   await renderApp({ url: '/standards/eu' });
 
   expect(screen.getByRole('heading', { name: 'EU 2003/10/EC' })).toBeOnTheScreen();
@@ -15,7 +15,7 @@ it('opens on the standard that the route names', async () => {
   expect(screen.getByText(/^Act at once/)).toBeOnTheScreen();
 });
 
-it('opens on the standard of a recording in progress', async () => {
+test('opens on the standard of a recording in progress', async () => {
   const app = await renderApp();
   await app.startSession({ standardId: 'kosha' });
 
@@ -24,7 +24,7 @@ it('opens on the standard of a recording in progress', async () => {
   expect(screen.getByRole('radio', { name: 'KOSHA' })).toBeChecked();
 });
 
-it('switches standards without changing the default', async () => {
+test('switches standards without changing the default', async () => {
   const app = await renderApp({ url: '/standards' });
 
   await press('NIOSH');
@@ -33,7 +33,7 @@ it('switches standards without changing the default', async () => {
   expect(app.application.settings.store.getState().defaultStandardId).toBe('osha');
 });
 
-it('says when the dose threshold differs from the published one', async () => {
+test('says when the dose threshold differs from the published one', async () => {
   await renderApp({ url: '/standards/niosh', settings: { doseThreshold: 'actionLevel' } });
   expect(screen.getByLabelText('Dose threshold, 85 dB(A)')).toBeOnTheScreen();
   expect(screen.getByText(/differs from the published one/)).toBeOnTheScreen();
@@ -43,7 +43,7 @@ it('says when the dose threshold differs from the published one', async () => {
   expect(screen.queryByText(/differs from the published one/)).toBeNull();
 });
 
-it('shows a not-found state for an unknown standard', async () => {
+test('shows a not-found state for an unknown standard', async () => {
   await renderApp({ url: '/standards/unknown' });
   expect(screen.getByText('Screen not found')).toBeOnTheScreen();
 });

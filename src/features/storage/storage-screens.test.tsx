@@ -5,11 +5,11 @@ import { screen } from '@testing-library/react-native';
 
 import { createFormatter } from '@/application/localization/formatter';
 import { DATABASE_FILE_NAME } from '@/infrastructure/database/database-files';
+import { type NodeServices } from '@dev/fakes/node-services';
 import { addScriptedSession } from '@dev/sample-data/add-scripted-session';
 import { corruptRootPage } from '@test/support/database-file';
 import { advanceTimers, navigate, press, runAction } from '@test/support/interactions';
 import { renderApp } from '@test/support/render-app';
-import { type NodeServices } from '@dev/fakes/node-services';
 
 const { t } = createFormatter('en');
 const FIXTURE_PATH = 'test/fixtures/schema-v1.sqlite';
@@ -22,7 +22,7 @@ function writeInvalidDatabase(_services: NodeServices, directory: string) {
 }
 
 describe('the backup screen', () => {
-  it('shares a backup and shows its date', async () => {
+  test('shares a backup and shows its date', async () => {
     const app = await renderApp({ url: '/backup' });
 
     await press(CREATE_ROW);
@@ -33,7 +33,7 @@ describe('the backup screen', () => {
     expect(screen.getByLabelText('Last backup, 11 January 2027 09:30')).toBeOnTheScreen();
   });
 
-  it('shows what a backup holds, and lists its inspections after the restore', async () => {
+  test('shows what a backup holds, and lists its inspections after the restore', async () => {
     const app = await renderApp();
     await navigate('/backup');
     app.services.filePicker.selectFile(FIXTURE_PATH);
@@ -47,7 +47,7 @@ describe('the backup screen', () => {
     expect(screen.getByText('Grinder')).toBeOnTheScreen();
   });
 
-  it('names the cause when it refuses a file', async () => {
+  test('names the cause when it refuses a file', async () => {
     const app = await renderApp({ url: '/backup' });
     app.services.filePicker.selectFile('package.json');
 
@@ -56,7 +56,7 @@ describe('the backup screen', () => {
     expect(screen.getByText(t('storage:defect.foreign'))).toBeOnTheScreen();
   });
 
-  it('says why backup and restore are unavailable during a recording', async () => {
+  test('says why backup and restore are unavailable during a recording', async () => {
     const app = await renderApp({ url: '/backup' });
 
     await app.startSession();
@@ -67,7 +67,7 @@ describe('the backup screen', () => {
   });
 });
 
-it('shows a banner from a failed write until a retry saves the inspection', async () => {
+test('shows a banner from a failed write until a retry saves the inspection', async () => {
   const app = await renderApp();
   await app.startSession();
   app.services.sqlDriver.setWritesFailing(true);
@@ -84,7 +84,7 @@ it('shows a banner from a failed write until a retry saves the inspection', asyn
 });
 
 describe('a database that cannot be used', () => {
-  it('is replaced by an empty one only after a confirmation', async () => {
+  test('is replaced by an empty one only after a confirmation', async () => {
     const app = await renderApp({ beforeLaunch: writeInvalidDatabase });
     await press(START_FRESH_ROW);
     await press(t('cancel'));
@@ -96,7 +96,7 @@ describe('a database that cannot be used', () => {
     expect(app.getPathname()).toBe('/onboarding');
   });
 
-  it('is replaced by a backup', async () => {
+  test('is replaced by a backup', async () => {
     const app = await renderApp({ beforeLaunch: writeInvalidDatabase });
     app.services.filePicker.selectFile(FIXTURE_PATH);
 
@@ -107,7 +107,7 @@ describe('a database that cannot be used', () => {
     expect(screen.getByText('Grinder')).toBeOnTheScreen();
   });
 
-  it('leads to the recovery options when only a later query finds the damage', async () => {
+  test('leads to the recovery options when only a later query finds the damage', async () => {
     await renderApp({
       seed: (application) => addScriptedSession(application, { id: 'press' }),
       beforeLaunch: (_services, directory) =>
@@ -122,7 +122,7 @@ describe('a database that cannot be used', () => {
   });
 });
 
-it('keeps recording through a rendering error, and saves from the error screen', async () => {
+test('keeps recording through a rendering error, and saves from the error screen', async () => {
   jest.spyOn(console, 'error').mockImplementation();
   const app = await renderApp({ url: '/backup' });
   await app.startSession();

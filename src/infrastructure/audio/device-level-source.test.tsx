@@ -30,7 +30,7 @@ beforeEach(() => {
 });
 
 describe('createDeviceLevelSource', () => {
-  it("reads the platform's nominal signal for 94 dB SPL as 0 dBFS", async () => {
+  test("reads the platform's nominal signal for 94 dB SPL as 0 dBFS", async () => {
     // Android CDD 5.4.2: 90 dB SPL gives an RMS of 2500 in 16 bits.
     const levelDbfs = Platform.OS === 'android' ? 20 * Math.log10(2500 / 32_768) + 4 : 94 - 117.3;
     const tone = createTone({
@@ -47,7 +47,7 @@ describe('createDeviceLevelSource', () => {
     expect(onReading.mock.lastCall[0].aWeightedDbfs).toBeCloseTo(0, 2);
   });
 
-  it.each([
+  test.each([
     ['ERR_AUDIO_STREAM_INITIALIZATION', 'Failed to start the audio stream.', 'busy'],
     ['ERR_UNEXPECTED', 'Session activation failed', 'busy'],
     ['ERR_UNEXPECTED', '(OSStatus error 561017449.)', 'busy'],
@@ -59,7 +59,7 @@ describe('createDeviceLevelSource', () => {
     expect(mockStream.release).toHaveBeenCalledTimes(1);
   });
 
-  it('refuses a stream that is not mono', async () => {
+  test('refuses a stream that is not mono', async () => {
     mockStream.channels = 2;
 
     expect(await startSource()).toBe('unavailable');

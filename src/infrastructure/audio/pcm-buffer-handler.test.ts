@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import type { Reading } from '@/domain/acoustics/reading';
 import { createTone, splitSamples } from '@test/support/pcm-signals';
@@ -23,7 +23,7 @@ function handleBuffers(buffers: PcmBuffer[]): Reading[] {
 }
 
 describe('createBufferHandler', () => {
-  it.each([44_100, 48_000])('measures uneven buffers at %i Hz', (sampleRateHz) => {
+  test.each([44_100, 48_000])('measures uneven buffers at %i Hz', (sampleRateHz) => {
     const buffers = splitBuffer(createToneBuffer(1.3, sampleRateHz), [1, 4801, 0, 941, 19_200]);
 
     const readings = handleBuffers(buffers);
@@ -32,20 +32,20 @@ describe('createBufferHandler', () => {
     expect(readings[9]?.aWeightedDbfs).toBeCloseTo(-19.14, 1);
   });
 
-  it('discards a transient in the first 300 ms', () => {
+  test('discards a transient in the first 300 ms', () => {
     const buffer = createToneBuffer(0.4);
     buffer.samples[14_399] = 1;
 
     expect(handleBuffers([buffer])).toMatchObject([{ isOverloaded: false }]);
   });
 
-  it('gives no readings for all-zero buffers', () => {
+  test('gives no readings for all-zero buffers', () => {
     const zeroBuffer = { samples: new Float32Array(4800), sampleRateHz: 48_000 };
 
     expect(handleBuffers([createToneBuffer(0.4), zeroBuffer, zeroBuffer])).toHaveLength(1);
   });
 
-  it('measures zero-padded buffers like the same signal without padding', () => {
+  test('measures zero-padded buffers like the same signal without padding', () => {
     const buffers = splitBuffer(createToneBuffer(1.3), [3000]);
     const paddedBuffers = buffers.map(({ samples, sampleRateHz }) => ({
       samples: Float32Array.of(...samples, ...new Float32Array(1800)),
@@ -55,21 +55,21 @@ describe('createBufferHandler', () => {
     expect(handleBuffers(paddedBuffers)).toEqual(handleBuffers(buffers));
   });
 
-  it('keeps a short run of zeros at the end of a buffer', () => {
+  test('keeps a short run of zeros at the end of a buffer', () => {
     const buffer = createToneBuffer(0.4);
     buffer.samples.fill(0, -10);
 
     expect(handleBuffers([buffer])).toHaveLength(1);
   });
 
-  it('redesigns the filters when the sample rate changes', () => {
+  test('redesigns the filters when the sample rate changes', () => {
     const readings = handleBuffers([createToneBuffer(0.5), createToneBuffer(0.5, 44_100)]);
 
     expect(readings).toHaveLength(4);
     expect(readings[3]?.aWeightedDbfs).toBeCloseTo(-19.14, 1);
   });
 
-  it('gives no readings for a narrowband input', () => {
+  test('gives no readings for a narrowband input', () => {
     expect(handleBuffers([createToneBuffer(1, 16_000)])).toEqual([]);
   });
 });

@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { createTone } from '@test/support/pcm-signals';
 
@@ -41,7 +41,7 @@ function createHarness(overrides: Partial<PcmInput> = {}, sampleRateHz = 48_000)
 }
 
 describe('createPcmLevelSource', () => {
-  it('emits readings with the input gain and bands', async () => {
+  test('emits readings with the input gain and bands', async () => {
     const { start, streams, onReading } = createHarness();
 
     expect(await start()).toBeNull();
@@ -52,7 +52,7 @@ describe('createPcmLevelSource', () => {
     ]);
   });
 
-  it('does not request a permission that is granted', async () => {
+  test('does not request a permission that is granted', async () => {
     const requestPermission = vi.fn();
 
     await createHarness({ requestPermission }).start();
@@ -60,7 +60,7 @@ describe('createPcmLevelSource', () => {
     expect(requestPermission).not.toHaveBeenCalled();
   });
 
-  it.each([
+  test.each([
     [true, null, ['open']],
     [false, 'permissionDenied', []],
   ])('on a permission answer of %s resolves to %s', async (isGranted, failure, expectedEvents) => {
@@ -73,28 +73,28 @@ describe('createPcmLevelSource', () => {
     expect(events).toEqual(expectedEvents);
   });
 
-  it.each([
+  test.each([
     [new RangeError(), 'busy'],
     [new Error(), 'unavailable'],
   ])('reports a failing start (%o) as %s', async (error, failure) => {
     expect(await createHarness({ openStream: () => Promise.reject(error) }).start()).toBe(failure);
   });
 
-  it('starts again after a failure', async () => {
+  test('starts again after a failure', async () => {
     const hasPermission = vi.fn().mockRejectedValueOnce(new Error()).mockResolvedValue(true);
     const { start } = createHarness({ hasPermission });
 
     expect([await start(), await start()]).toEqual(['unavailable', null]);
   });
 
-  it('refuses a narrowband stream', async () => {
+  test('refuses a narrowband stream', async () => {
     const { start, events } = createHarness({}, 16_000);
 
     expect(await start()).toBe('unavailable');
     expect(events).toEqual(['open', 'close']);
   });
 
-  it('replaces a stalled stream and lets the new one settle', async () => {
+  test('replaces a stalled stream and lets the new one settle', async () => {
     const { start, streams, events, onReading } = createHarness();
     await start();
     streams[0]?.emitTone(0.35);
@@ -106,7 +106,7 @@ describe('createPcmLevelSource', () => {
     expect(onReading).toHaveBeenCalledTimes(1);
   });
 
-  it('ignores buffers that arrive after stop', async () => {
+  test('ignores buffers that arrive after stop', async () => {
     const { source, start, streams, onReading } = createHarness();
     await start();
 
@@ -116,7 +116,7 @@ describe('createPcmLevelSource', () => {
     expect(onReading).not.toHaveBeenCalled();
   });
 
-  it('closes a stream once when stopped twice', async () => {
+  test('closes a stream once when stopped twice', async () => {
     const { source, start, events } = createHarness();
     await start();
 
@@ -126,7 +126,7 @@ describe('createPcmLevelSource', () => {
     expect(events).toEqual(['open', 'close']);
   });
 
-  it('opens nothing when stopped during the permission dialog', async () => {
+  test('opens nothing when stopped during the permission dialog', async () => {
     const { source, start, events } = createHarness({
       hasPermission: async () => false,
       requestPermission: async () => {
@@ -140,7 +140,7 @@ describe('createPcmLevelSource', () => {
     expect(events).toEqual([]);
   });
 
-  it('closes a stream that was stopped while opening', async () => {
+  test('closes a stream that was stopped while opening', async () => {
     const { source, start, events, hooks } = createHarness();
     hooks.onOpening = source.stop;
 
@@ -149,7 +149,7 @@ describe('createPcmLevelSource', () => {
     expect(events).toEqual(['open', 'close']);
   });
 
-  it('closes an overtaken stream before it opens the next', async () => {
+  test('closes an overtaken stream before it opens the next', async () => {
     const { start, events, hooks } = createHarness();
     const secondStart = new Promise((resolve) => {
       hooks.onOpening = vi.fn().mockImplementationOnce(() => resolve(start()));

@@ -13,7 +13,7 @@ jest.mock('expo-file-system', () => ({
   })),
 }));
 
-it("moves the iOS picker's copy, and leaves the user's own file in place on Android", async () => {
+test("moves the iOS picker's copy, and leaves the user's own file in place on Android", async () => {
   await expoSqlDriver.directory.importFile('picked-uri', 'import.db');
 
   expect(mockTransfer.mock.calls).toEqual([

@@ -10,13 +10,13 @@ function recordVisibility(states: AppStateStatus[]): string[] {
   return visibilities;
 }
 
-it('reports leaving the app and returning to it', () => {
+test('reports leaving the app and returning to it', () => {
   expect(recordVisibility(['inactive', 'background', 'active'])).toEqual([
     'background',
     'foreground',
   ]);
 });
 
-it('reports nothing when an iOS system dialog opens and closes', () => {
+test('reports nothing when an iOS system dialog opens and closes', () => {
   expect(recordVisibility(['inactive', 'active'])).toEqual([]);
 });

@@ -27,7 +27,7 @@ function printReport() {
 
 beforeEach(() => jest.clearAllMocks());
 
-it('prints at the size of the paper and moves the result to the export file', async () => {
+test('prints at the size of the paper and moves the result to the export file', async () => {
   jest.mocked(printToFileAsync).mockResolvedValue({ uri: 'file:///Print/1.pdf', numberOfPages: 2 });
   await printReport();
 
@@ -39,7 +39,7 @@ it('prints at the size of the paper and moves the result to the export file', as
   expect(mockMove).toHaveBeenCalledWith('file:///Print/1.pdf', 'file:///exports/Report.pdf');
 });
 
-it.each([
+test.each([
   ['An error occurred while writing the PDF data', 1e6, 'storageFull'],
   ['write failed: ENOSPC (No space left on device)', 1e9, 'storageFull'],
   ['An error occurred while writing the PDF data', 1e9, 'unavailable'],

@@ -4,7 +4,7 @@ import { A4_PAPER } from '@/features/report/paper';
 
 import { WebViewReportViewer } from './web-view-report-viewer';
 
-it('loads the document with scripts and navigation off', () => {
+test('loads the document with scripts and navigation off', () => {
   render(
     <WebViewReportViewer
       printDocument={{ html: '<p>Report</p>', paper: A4_PAPER }}

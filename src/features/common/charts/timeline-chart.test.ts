@@ -3,9 +3,9 @@ import { expect, test } from 'vitest';
 import { createFormatter } from '@/application/localization/formatter';
 import { expandSegments, type SessionScript } from '@dev/sample-data/add-scripted-session';
 import { loadScriptedDetail } from '@test/support/load-scripted-detail';
+import { requireValue } from '@test/support/require-value';
 
 import { createTimelineChart, describeResolution } from './timeline-chart';
-import { requireValue } from '@test/support/require-value';
 
 const TEN_MINUTES = expandSegments([{ levelDb: 70, durationSec: 600 }]);
 

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { press } from '@test/support/interactions';
 import { renderApp } from '@test/support/render-app';
 
-it.each([
+test.each([
   ['hvac', '/meter', 'Rating a room with NC or NR'],
   ['facility', '/new-session', 'Rating a room with NC or NR'],
   ['construction', '/meter', 'Screening a power tool task'],

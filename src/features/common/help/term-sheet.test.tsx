@@ -10,7 +10,7 @@ async function renderRecordingMeter() {
   return app;
 }
 
-it.each([
+test.each([
   [/^Leq/, 'Leq: equivalent level'],
   [/^Peak/, 'Peak'],
   [/^Projected TWA/, 'TWA: time-weighted average'],
@@ -25,7 +25,7 @@ it.each([
   expect(app.application.recorder.liveStore.getState().summary?.durationSec).toBe(5);
 });
 
-it('opens the article on terms while the recording goes on', async () => {
+test('opens the article on terms while the recording goes on', async () => {
   const app = await renderRecordingMeter();
 
   await press(/^Leq/);

@@ -3,9 +3,9 @@ import { expect, test } from 'vitest';
 import { addScriptedSession, expandSegments } from '@dev/sample-data/add-scripted-session';
 import { loadScriptedDetail } from '@test/support/load-scripted-detail';
 import { openTestApplication } from '@test/support/open-test-application';
+import { requireValue } from '@test/support/require-value';
 
 import { loadSessionDetail } from './load-session-detail';
-import { requireValue } from '@test/support/require-value';
 
 const RISING_LEVELS = [91, 92, 93, 94, 95].map((levelDb) => ({ levelDb }));
 

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { createFormatter } from '@/application/localization/formatter';
 
@@ -6,7 +6,7 @@ import { describeActiveCalibration } from './calibration-text';
 
 const formatter = createFormatter('en');
 
-it('distinguishes a calibration of 0 dB from no calibration', () => {
+test('distinguishes a calibration of 0 dB from no calibration', () => {
   const calibration = { offsetDb: 0, createdAt: '2027-01-08T09:15:00.000Z' };
   expect(describeActiveCalibration(calibration, 0, formatter)).toBe(
     'Offset 0.0 dB · 8 January 2027',

@@ -7,11 +7,11 @@ import type { SessionDetail } from '@/features/common/queries/load-session-detai
 import { describeCalibration } from './calibration-text';
 import {
   calculateShiftDosePct,
+  type FigureId,
   formatValueWithUnit,
   getFigure,
   getPelDoseLabel,
   qualifyLabel,
-  type FigureId,
 } from './figures';
 
 export type FactRow = { label: string; value: string; tone?: Tone };
