@@ -22,14 +22,22 @@ export function isTooShortForTwa(durationSec: number): boolean {
   return durationSec < MIN_TWA_DURATION_SEC;
 }
 
+/** `dosePct`, measured in `durationSec`, over the whole shift. Null under MIN_TWA_DURATION_SEC. */
+export function calculateShiftDosePct(
+  dosePct: number,
+  { durationSec, shiftHours }: { durationSec: number; shiftHours: number },
+): number | null {
+  return isTooShortForTwa(durationSec) ? null : projectDosePct(dosePct, durationSec, shiftHours);
+}
+
 /** Projects a measurement over a shift of `shiftHours` and judges it against `standard`. */
 export function assessShiftExposure(
   measured: MeasuredExposure,
   standard: Standard,
   shiftHours: number,
 ): ShiftExposure {
-  const isTooShort = isTooShortForTwa(measured.durationSec);
-  const shiftDosePct = projectDosePct(measured.dosePct, measured.durationSec, shiftHours);
+  const shiftDosePct = calculateShiftDosePct(measured.dosePct, { ...measured, shiftHours });
+  const isTooShort = shiftDosePct === null;
   const twaDb = isTooShort ? null : calculateTwaDb(shiftDosePct, standard);
   const verdict = decideVerdict({ ...measured, twaDb }, standard);
   const isInconclusive = verdict === 'ok' && (isTooShort || measured.overloadSec > 0);

@@ -1,7 +1,6 @@
 import type { SessionFilter } from '@/application/ports/storage';
 import type { SessionLibrary } from '@/application/sessions/session-library';
-import { projectDosePct } from '@/domain/exposure/dose';
-import { isTooShortForTwa } from '@/domain/exposure/shift-exposure';
+import { calculateShiftDosePct } from '@/domain/exposure/shift-exposure';
 import { getStandard, getThresholdDb } from '@/domain/exposure/standard';
 import { getResultStatus, isFollowUpRecommended } from '@/domain/exposure/verdict';
 import { calculateRoomRating, compareWithTarget } from '@/domain/room-rating/room-rating';
@@ -17,9 +16,9 @@ function roundDosePct(dosePct: number): number {
   return Number(dosePct.toFixed(2));
 }
 
-function getShiftDosePct({ dosePct, durationSec, shiftHours }: Session): number | null {
-  if (isTooShortForTwa(durationSec)) return null;
-  return roundDosePct(projectDosePct(dosePct, durationSec, shiftHours));
+function getShiftDosePct(session: Session): number | null {
+  const shiftDosePct = calculateShiftDosePct(session.dosePct, session);
+  return shiftDosePct === null ? null : roundDosePct(shiftDosePct);
 }
 
 /** A number, or a bound such as `<15` beyond the published curves. */

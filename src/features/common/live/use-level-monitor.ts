@@ -2,12 +2,10 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 
 import type { MeasurementRules } from '@/application/recording/measurement';
+import { DEFAULT_SHIFT_HOURS } from '@/domain/session/session-form';
 import { useApplication, useSettings } from '@/features/common/application-context';
 
 import { useFocusedStore } from './use-focused-store';
-
-/** The monitor shows no shift figures, so this value has no visible effect. */
-const SHIFT_HOURS = 8;
 
 /**
  * Runs the level monitor against the default standard while the calling component is mounted on
@@ -24,7 +22,8 @@ export function useLevelMonitor(calibrationOffsetDb: number) {
     () => ({
       ...settings,
       standardId: settings.defaultStandardId,
-      shiftHours: SHIFT_HOURS,
+      // The monitor shows no shift figures, so this value has no visible effect.
+      shiftHours: DEFAULT_SHIFT_HOURS,
       calibrationOffsetDb,
     }),
     [settings, calibrationOffsetDb],

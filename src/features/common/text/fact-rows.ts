@@ -1,12 +1,12 @@
 import type { Formatter } from '@/application/localization/formatter';
 import type { Tone } from '@/design-system/tokens';
+import { calculateShiftDosePct } from '@/domain/exposure/shift-exposure';
 import { getStandard } from '@/domain/exposure/standard';
 import type { Session } from '@/domain/session/session';
 import type { SessionDetail } from '@/features/common/queries/load-session-detail';
 
 import { describeCalibration } from './calibration-text';
 import {
-  calculateShiftDosePct,
   type FigureId,
   formatValueWithUnit,
   getFigure,

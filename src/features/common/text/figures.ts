@@ -1,7 +1,7 @@
 import type { Translate } from '@/application/localization/create-i18n';
 import type { Formatter } from '@/application/localization/formatter';
-import { calculateAllowedTimeSec, projectDosePct } from '@/domain/exposure/dose';
-import { isTooShortForTwa } from '@/domain/exposure/shift-exposure';
+import { calculateAllowedTimeSec } from '@/domain/exposure/dose';
+import { calculateShiftDosePct, isTooShortForTwa } from '@/domain/exposure/shift-exposure';
 import { getStandard, getThresholdDb } from '@/domain/exposure/standard';
 import type { SessionHeader, SessionSummary } from '@/domain/session/session';
 
@@ -61,14 +61,6 @@ export function formatTwa(
   }
   if (twaDb === null) return { value: NO_VALUE, isExact: false };
   return { value: formatDb(twaDb), unit: t('units.dbA'), isExact: true };
-}
-
-/** `dosePct`, measured during `result`, over the whole shift. Null if the result is too short. */
-export function calculateShiftDosePct(
-  dosePct: number,
-  { durationSec, shiftHours }: SessionResult,
-): number | null {
-  return isTooShortForTwa(durationSec) ? null : projectDosePct(dosePct, durationSec, shiftHours);
 }
 
 export function getPelDoseLabel(isOverloaded: boolean, t: Translate): string {
