@@ -31,11 +31,9 @@ export function formatPoints(points: number, { formatNumber }: Formatter): strin
 /** The TWA, which the EU directive calls LEX,8h. */
 export function getDailyLevelFigure(exposure: DailyExposure, formatter: Formatter): Figure {
   const { t } = formatter;
-  const { id } = exposure.standard;
-  // "Below 80" is an upper bound, which does not hold after an overload.
-  const thresholdDb = exposure.isOverloaded ? null : exposure.standard.thresholdDb;
+  const { id, thresholdDb } = exposure.standard;
   const label = t(id === 'eu' ? 'assessment:figure.lex' : 'exposure:figure.twa');
-  const { isExact, ...figure } = formatTwa(exposure.twaDb, thresholdDb, formatter);
+  const { isExact, ...figure } = formatTwa(exposure, thresholdDb, formatter);
   return { label: isExact ? qualifyLabel(label, exposure.isOverloaded, t) : label, ...figure };
 }
 

@@ -50,13 +50,16 @@ export function describeFigure(figure: Figure): string {
   return `${figure.label} ${formatValueWithUnit(figure)}`;
 }
 
-/** A TWA under the dose threshold says nothing about the real level, so only the bound is shown. */
+/**
+ * A TWA under the dose threshold says nothing about the real level, so only the bound is shown.
+ * After an overload that upper bound does not hold.
+ */
 export function formatTwa(
-  twaDb: number | null,
+  { twaDb, isOverloaded }: { twaDb: number | null; isOverloaded: boolean },
   thresholdDb: number | null,
   { t, formatDb }: Formatter,
 ): FigureValue {
-  if (thresholdDb !== null && (twaDb === null || twaDb < thresholdDb)) {
+  if (!isOverloaded && thresholdDb !== null && (twaDb === null || twaDb < thresholdDb)) {
     return { value: t('exposure:belowThreshold', { thresholdDb }), isExact: false };
   }
   if (twaDb === null) return { value: NO_VALUE, isExact: false };
@@ -81,9 +84,11 @@ function formatFigureValue(id: FigureId, result: SessionResult, formatter: Forma
     case 'twaShort':
     case 'projectedTwa':
       if (isTooShortForTwa(result.durationSec)) return { value: NO_VALUE, isExact: false };
-      // "Below 80" is an upper bound, which does not hold after an overload.
-      if (result.overloadSec > 0) return formatTwa(result.twaDb, null, formatter);
-      return formatTwa(result.twaDb, getThresholdDb(standard, result.doseThreshold), formatter);
+      return formatTwa(
+        { twaDb: result.twaDb, isOverloaded: result.overloadSec > 0 },
+        getThresholdDb(standard, result.doseThreshold),
+        formatter,
+      );
     case 'shiftDose': {
       const shiftDosePct = calculateShiftDosePct(result.dosePct, result);
       return shiftDosePct === null ? { value: NO_VALUE, isExact: false } : formatDose(shiftDosePct);
