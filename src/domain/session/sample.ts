@@ -16,6 +16,5 @@ export type TimelinePoint = {
   startT: number;
   /** Exclusive. */
   endT: number;
-  minDb: number;
   maxDb: number;
 };

@@ -48,12 +48,11 @@ export function createSampleRepository(database: Database): SampleRepository {
            SELECT 0 UNION ALL SELECT startT + ?2 FROM starts WHERE startT + ?2 < ?3
          ), points AS MATERIALIZED (
            SELECT startT, min(startT + ?2, ?3) AS endT, (
-             SELECT json_array(min(laeq1s), max(laeq1s)) FROM samples
+             SELECT max(laeq1s) FROM samples
              WHERE sessionId = ?1 AND t >= startT AND t < startT + ?2
-           ) AS levelRange FROM starts
+           ) AS maxDb FROM starts
          )
-         SELECT startT, endT, levelRange ->> 0 AS minDb, levelRange ->> 1 AS maxDb
-         FROM points WHERE minDb IS NOT NULL ORDER BY startT`,
+         SELECT * FROM points WHERE maxDb IS NOT NULL ORDER BY startT`,
         [session.id, pointDurationSec, session.durationSec],
       );
     },
