@@ -7,9 +7,11 @@ import { createNumberFormatter } from './number-formatter';
 
 /** Strings, numbers, durations and dates in one language, which need not be the app's. */
 export function createFormatter(language: Language) {
-  const t: Translate = createI18n(language).t;
+  const i18n = createI18n(language);
+  const t: Translate = i18n.t;
   return {
     language,
+    i18n,
     t,
     ...createNumberFormatter(language, t),
     ...createDurationFormatter(t),

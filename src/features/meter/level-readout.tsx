@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 
 import type { LiveStore } from '@/application/recording/measurement';
 import { LevelBar } from '@/design-system/charts/level-bar';
@@ -26,8 +26,9 @@ export const LevelReadout = memo(function LevelReadout({
 }: LevelReadoutProps) {
   const { t, formatDb } = useFormatter();
   const levelDb = useFocusedStore(liveStore, 'level', (level) => level?.levelDb ?? null);
-  const thresholdsDb = listThresholds(getStandard(standardId), t).map(
-    (threshold) => threshold.levelDb,
+  const thresholdsDb = useMemo(
+    () => listThresholds(getStandard(standardId), t).map((threshold) => threshold.levelDb),
+    [standardId, t],
   );
 
   return (

@@ -1,7 +1,6 @@
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
-import { createI18n } from '@/application/localization/create-i18n';
 import { createFormatter } from '@/application/localization/formatter';
 import { resolveLanguage } from '@/application/localization/resolve-language';
 import type { Device } from '@/application/ports/device';
@@ -30,10 +29,9 @@ export function LocalizationProvider({
   children,
 }: LocalizationProviderProps) {
   const language = resolveLanguage(languageOverride, useDeviceLanguageTags(device));
-  const i18n = useMemo(() => createI18n(language), [language]);
   const formatter = useMemo(() => createFormatter(language), [language]);
   return (
-    <I18nextProvider i18n={i18n}>
+    <I18nextProvider i18n={formatter.i18n}>
       <FormatterContext value={formatter}>{children}</FormatterContext>
     </I18nextProvider>
   );
