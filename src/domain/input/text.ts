@@ -51,3 +51,8 @@ export function normalizeForSearch(text: string): string {
 export function splitSearchTerms(query: string): string[] {
   return normalizeForSearch(cleanText(query)).split(/\s+/, MAX_SEARCH_TERM_COUNT).filter(Boolean);
 }
+
+export function matchesSearch(text: string, query: string): boolean {
+  const normalizedText = normalizeForSearch(text);
+  return splitSearchTerms(query).every((term) => normalizedText.includes(term));
+}

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { ARTICLE_LOADERS } from '@/content/articles';
-import { normalizeForSearch, splitSearchTerms } from '@/domain/input/text';
+import { matchesSearch } from '@/domain/input/text';
 import { type Language, LANGUAGES } from '@/domain/language';
 
 export const ARTICLE_TAGS = ['basics', 'hvac', 'construction', 'hearingProtection'] as const;
@@ -36,11 +36,7 @@ export function applyTranslations(
 
 /** The articles that contain every term of `query`: matches in the title first, then the summary. */
 export function searchArticles(articles: readonly Article[], query: string): Article[] {
-  const terms = splitSearchTerms(query);
-  function containsTerms(...texts: string[]): boolean {
-    const normalizedText = normalizeForSearch(texts.join(' '));
-    return terms.every((term) => normalizedText.includes(term));
-  }
+  const containsTerms = (...texts: string[]) => matchesSearch(texts.join(' '), query);
 
   return [
     ...new Set([
