@@ -80,7 +80,6 @@ export function DialogPanel({
               <Button
                 variant={isDestructive ? 'danger' : 'primary'}
                 label={confirmLabel}
-
                 onPress={onConfirm}
               />
             </ButtonRow>

@@ -3,9 +3,7 @@ import { TextField } from '@/design-system/text-field';
 import type { Assessment } from '@/domain/assessment/assessment';
 import { nameFormSchema } from '@/domain/assessment/assessment-forms';
 import { useApplication } from '@/features/common/application-context';
-import { useConfirmDiscard } from '@/features/common/forms/use-confirm-discard';
-import { useForm } from '@/features/common/forms/use-form';
-import { useSave } from '@/features/common/forms/use-save';
+import { useDialogForm } from '@/features/common/forms/use-dialog-form';
 import { useFormatter } from '@/features/common/use-formatter';
 
 type RenameDialogProps = { assessment: Assessment; onClose: () => void };
@@ -14,22 +12,19 @@ type RenameDialogProps = { assessment: Assessment; onClose: () => void };
 export function RenameDialog({ assessment, onClose }: RenameDialogProps) {
   const { assessments } = useApplication();
   const { t } = useFormatter();
-  const save = useSave();
-  const form = useForm(nameFormSchema, { name: assessment.name });
-  const confirmDiscard = useConfirmDiscard(form.hasChanges);
-
-  async function saveName(): Promise<void> {
-    const values = form.submit();
-    if (values && (await save(() => assessments.updateSetup(assessment.id, values)))) onClose();
-  }
+  const form = useDialogForm(nameFormSchema, {
+    initialInput: { name: assessment.name },
+    onSave: (values) => assessments.updateSetup(assessment.id, values),
+    onClose,
+  });
 
   return (
     <Dialog
       isVisible
       title={t('assessment:rename')}
       confirmLabel={t('save')}
-      onConfirm={saveName}
-      onCancel={() => void confirmDiscard(onClose)}
+      onConfirm={form.saveAndClose}
+      onCancel={form.discardAndClose}
     >
       <TextField label={t('assessment:nameLabel')} autoFocus {...form.getFieldProps('name')} />
     </Dialog>

@@ -6,12 +6,9 @@ import type { IconName } from '@/design-system/icon';
 import { MenuRow } from '@/design-system/menu-row';
 import { TextField } from '@/design-system/text-field';
 import { optionalTextFieldSchema } from '@/domain/input/field-schemas';
-import { useSettings } from '@/features/common/application-context';
-import { useConfirmDiscard } from '@/features/common/forms/use-confirm-discard';
-import { useForm } from '@/features/common/forms/use-form';
+import { useApplication, useSettings } from '@/features/common/application-context';
+import { useDialogForm } from '@/features/common/forms/use-dialog-form';
 import { useFormatter } from '@/features/common/use-formatter';
-
-import { useUpdateSettings } from './use-update-settings';
 
 type ReportFieldName = 'inspectorName' | 'companyName';
 
@@ -38,22 +35,20 @@ export function ReportFieldRow({ name, icon }: { name: ReportFieldName; icon: Ic
 
 function ReportFieldDialog({ name, onClose }: { name: ReportFieldName; onClose: () => void }) {
   const { t } = useFormatter();
-  const form = useForm(reportFieldSchema, { text: useSettings()[name] ?? '' });
-  const confirmDiscard = useConfirmDiscard(form.hasChanges);
-  const updateSettings = useUpdateSettings();
-
-  async function saveField(): Promise<void> {
-    const values = form.submit();
-    if (values && (await updateSettings({ [name]: values.text }))) onClose();
-  }
+  const { settings } = useApplication();
+  const form = useDialogForm(reportFieldSchema, {
+    initialInput: { text: useSettings()[name] ?? '' },
+    onSave: ({ text }) => settings.updateSettings({ [name]: text }),
+    onClose,
+  });
 
   return (
     <Dialog
       isVisible
       title={t(`exposure:field.${name}`)}
       confirmLabel={t('save')}
-      onConfirm={saveField}
-      onCancel={() => void confirmDiscard(onClose)}
+      onConfirm={form.saveAndClose}
+      onCancel={form.discardAndClose}
     >
       <TextField
         {...form.getFieldProps('text')}
@@ -63,7 +58,7 @@ function ReportFieldDialog({ name, onClose }: { name: ReportFieldName; onClose: 
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"
-        onSubmitEditing={saveField}
+        onSubmitEditing={form.saveAndClose}
       />
     </Dialog>
   );

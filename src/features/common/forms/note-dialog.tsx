@@ -5,9 +5,7 @@ import { TextField } from '@/design-system/text-field';
 import { optionalTextFieldSchema } from '@/domain/input/field-schemas';
 import { useFormatter } from '@/features/common/use-formatter';
 
-import { useConfirmDiscard } from './use-confirm-discard';
-import { useForm } from './use-form';
-import { useSave } from './use-save';
+import { useDialogForm } from './use-dialog-form';
 
 const noteFormSchema = z.object({ note: optionalTextFieldSchema });
 
@@ -21,28 +19,25 @@ type NoteDialogProps = DialogOptions & {
 /** Takes the note of a mark. */
 export function NoteDialog({ initialNote, onSave, onClose, ...dialogOptions }: NoteDialogProps) {
   const { t } = useFormatter();
-  const form = useForm(noteFormSchema, { note: initialNote ?? '' });
-  const confirmDiscard = useConfirmDiscard(form.hasChanges);
-  const save = useSave();
-
-  async function saveNote(): Promise<void> {
-    const values = form.submit();
-    if (values && (await save(() => onSave(values.note)))) onClose();
-  }
+  const form = useDialogForm(noteFormSchema, {
+    initialInput: { note: initialNote ?? '' },
+    onSave: ({ note }) => onSave(note),
+    onClose,
+  });
 
   return (
     <Dialog
       isVisible
       {...dialogOptions}
-      onCancel={() => void confirmDiscard(onClose)}
-      onConfirm={saveNote}
+      onCancel={form.discardAndClose}
+      onConfirm={form.saveAndClose}
     >
       <TextField
         label={t('meter:mark.note')}
         placeholder={t('meter:mark.placeholder')}
         autoFocus
         returnKeyType="done"
-        onSubmitEditing={saveNote}
+        onSubmitEditing={form.saveAndClose}
         {...form.getFieldProps('note')}
       />
     </Dialog>
