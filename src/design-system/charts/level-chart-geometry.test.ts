@@ -1,19 +1,16 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import {
-  findNearestPoint,
-  layoutLevelChart,
-  type LevelChartData,
-  type TracePoint,
-} from './level-chart-geometry';
+import type { TimelinePoint } from '@/domain/session/sample';
+
+import { findNearestPoint, layoutLevelChart, type LevelChartData } from './level-chart-geometry';
 import type { Threshold } from './threshold-layout';
 
 const SIZE = { width: 358, height: 168 };
 const ACTION: Threshold = { levelDb: 85, label: 'Action', tone: 'action' };
 const LIMIT: Threshold = { levelDb: 90, label: 'Limit', tone: 'overLimit' };
 
-function createPoints(levelsDb: number[]): TracePoint[] {
+function createPoints(levelsDb: number[]): TimelinePoint[] {
   return levelsDb.map((maxDb, t) => ({ startT: t, endT: t + 1, maxDb }));
 }
 

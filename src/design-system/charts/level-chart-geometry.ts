@@ -1,3 +1,5 @@
+import type { TimelinePoint } from '@/domain/session/sample';
+
 import { CHART_LINE_HEIGHT, layoutLevelAxis, type LevelTick } from './level-axis';
 import { createPolylinePath, createScale, type Range, type Rect } from './scale';
 import { layoutThresholds, type Threshold, type ThresholdLine } from './threshold-layout';
@@ -8,14 +10,12 @@ const MIN_TIME_TICK_SPACING = 96;
 const MIN_HIGHLIGHT_WIDTH = 4;
 
 export type TimeSpan = { startT: number; endT: number };
-/** The highest level in an interval, so that no spike is hidden. `TimelinePoint` fits this type. */
-export type TracePoint = TimeSpan & { maxDb: number };
 type ChartMark = { t: number; label: string };
 type TimeTick = { t: number; x: number; anchor: 'start' | 'middle' | 'end' };
 
 export type LevelChartData = {
   /** One to four series, each in time order. The index selects the entry of `seriesStyles`. */
-  series: readonly (readonly TracePoint[])[];
+  series: readonly (readonly TimelinePoint[])[];
   thresholds: readonly Threshold[];
   /** Defaults to the extent of the series. `startT` may be negative, for a rolling window. */
   timeSpan?: TimeSpan;
@@ -90,10 +90,10 @@ export function layoutLevelChart(
 
 /** The point whose interval is nearest to the horizontal position `x`. */
 export function findNearestPoint(
-  points: readonly TracePoint[],
+  points: readonly TimelinePoint[],
   x: number,
   { plot, timeRange }: LevelChartGeometry,
-): TracePoint | undefined {
+): TimelinePoint | undefined {
   const t = createScale({ min: plot.left, max: plot.right }, timeRange.min, timeRange.max)(x);
   return points.find(({ endT }) => endT > t) ?? points.at(-1);
 }
@@ -124,7 +124,7 @@ function layoutTimeTicks({ min, max }: Range, tickCount: number, getX: Scale): T
 }
 
 /** Follows `maxDb` through each interval's centre and runs level to both ends. */
-function layoutTrace(points: readonly TracePoint[], plot: Rect, getX: Scale, getY: Scale) {
+function layoutTrace(points: readonly TimelinePoint[], plot: Rect, getX: Scale, getY: Scale) {
   const first = points[0];
   const last = points.at(-1);
   if (!first || !last) return { linePath: '', areaPath: '' };

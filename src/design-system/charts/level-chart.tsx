@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import type { TimelinePoint } from '@/domain/session/sample';
+
 import { spacing } from '../tokens';
 import { ChartFrame, type ChartFrameProps } from './chart-frame';
-import { layoutLevelChart, type LevelChartData, type TracePoint } from './level-chart-geometry';
+import { layoutLevelChart, type LevelChartData } from './level-chart-geometry';
 import { LevelCursor } from './level-cursor';
 import { LevelPlot } from './level-plot';
 import { ThresholdLegend } from './threshold-legend';
@@ -12,7 +14,7 @@ type LevelChartProps = LevelChartData &
     /** Labels the time axis; `t` is in measured seconds. */
     formatTime: (t: number) => string;
     /** Enables the drag cursor on the first series. */
-    formatReadout?: (point: TracePoint) => string;
+    formatReadout?: (point: TimelinePoint) => string;
   };
 
 export function LevelChart({

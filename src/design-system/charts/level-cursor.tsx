@@ -2,23 +2,20 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import type { TimelinePoint } from '@/domain/session/sample';
+
 import { AppText } from '../app-text';
 import { colors, radii, sizes, spacing } from '../tokens';
-import {
-  findNearestPoint,
-  getCentreTime,
-  type LevelChartGeometry,
-  type TracePoint,
-} from './level-chart-geometry';
+import { findNearestPoint, getCentreTime, type LevelChartGeometry } from './level-chart-geometry';
 
 const DRAG_SLOP = 6;
 const SCROLL_SLOP = 12;
 const DOT_SIZE = 10;
 
 type LevelCursorProps = {
-  points: readonly TracePoint[];
+  points: readonly TimelinePoint[];
   geometry: LevelChartGeometry;
-  formatReadout: (point: TracePoint) => string;
+  formatReadout: (point: TimelinePoint) => string;
 };
 
 /** A horizontal drag reads the trace, and the readout stays after it. A tap shows or hides it. */

@@ -1,7 +1,8 @@
 import type { Formatter } from '@/application/localization/formatter';
-import type { TimeSpan, TracePoint } from '@/design-system/charts/level-chart-geometry';
+import type { TimeSpan } from '@/design-system/charts/level-chart-geometry';
 import { getStandard } from '@/domain/exposure/standard';
 import { createSessionClock } from '@/domain/session/clock-time';
+import type { TimelinePoint } from '@/domain/session/sample';
 import type { SessionEvent } from '@/domain/session/session-event';
 import type { SessionDetail } from '@/features/common/queries/load-session-detail';
 
@@ -31,7 +32,7 @@ export function createTimelineChart(
     return formatAxisTime(getEpochMs(timeSec), utcOffsetMin);
   }
 
-  function formatReadout({ startT, endT, maxDb }: TracePoint): string {
+  function formatReadout({ startT, endT, maxDb }: TimelinePoint): string {
     return t(endT - startT > 1 ? 'detail:timeline.maxReadout' : 'detail:timeline.readout', {
       time: formatTimeWithSeconds(clock.getSampleEpochMs(startT), utcOffsetMin),
       levelDb: formatDb(maxDb),
