@@ -152,3 +152,13 @@ test('reports a missing session to copy', async () => {
   await renderApp({ url: '/new-session?from=missing' });
   expect(screen.getByText('Inspection not found')).toBeOnTheScreen();
 });
+
+test('the limits link opens the standard chosen in the form, not the default', async () => {
+  await openForm();
+  await press(/^Standard,/);
+  await press(/^NR-15/);
+
+  await press('Limits and allowed times');
+
+  expect(screen.getByRole('heading', { name: 'NR-15 Anexo 1' })).toBeOnTheScreen();
+});

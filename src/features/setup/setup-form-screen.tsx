@@ -90,7 +90,7 @@ export function SetupFormScreen({ initialSetup }: { initialSetup: SessionSetup }
           <MenuRow
             icon="info"
             title={t('setup:standardsLink')}
-            onPress={() => router.push('/standards')}
+            onPress={() => router.push(`/standards/${choices.standardId}`)}
           />
           <MenuRow
             icon="bands"
